@@ -1,0 +1,11 @@
+import { z } from "zod";
+
+import { federalSchema } from "./federal";
+
+/** One file under `data/years`. Tests hold every file to this schema, so the app only imports its types. */
+export const tableSchema = z.strictObject({
+  year: z.int(),
+  federal: federalSchema,
+});
+
+export type TaxTable = z.infer<typeof tableSchema>;

@@ -1,0 +1,121 @@
+import { type Day, type Month, monthOf } from "../calendar";
+import type { Cents } from "../money";
+import type { Entry } from "./entries";
+
+export interface Totals {
+  entries: number;
+  /** Earnings without tips. */
+  pay: Cents;
+  tips: Cents;
+  /** Pay and tips of the earnings that have hours. */
+  timedGross: Cents;
+  hours: number;
+  expenses: Cents;
+  miles: number;
+}
+
+/** A month's entries added up. The engine reads only these, so its cost does not grow with the number of entries. */
+export interface MonthSummary {
+  month: Month;
+  totals: Totals;
+  /** In date order. */
+  days: [Day, Totals][];
+  /** Expenses and trips that name no platform are under `null`. */
+  platforms: [string | null, Totals][];
+  categories: [string, Totals][];
+}
+
+/** Some or all of one month's entries, added up. */
+export type MonthTotals = Pick<MonthSummary, "month" | "totals">;
+
+export const NO_TOTALS: Totals = { entries: 0, pay: 0, tips: 0, timedGross: 0, hours: 0, expenses: 0, miles: 0 };
+
+/** Hours and miles are added in whole thousandths, so that the order of entries cannot change a total. */
+const addQuantities = (a: number, b: number): number => (Math.round(a * 1000) + Math.round(b * 1000)) / 1000;
+
+export function addTotals(a: Totals, b: Totals): Totals {
+  return {
+    entries: a.entries + b.entries,
+    pay: a.pay + b.pay,
+    tips: a.tips + b.tips,
+    timedGross: a.timedGross + b.timedGross,
+    hours: addQuantities(a.hours, b.hours),
+    expenses: a.expenses + b.expenses,
+    miles: addQuantities(a.miles, b.miles),
+  };
+}
+
+export function totalsOver(months: readonly MonthTotals[]): Totals {
+  return months.reduce((all, { totals }) => addTotals(all, totals), NO_TOTALS);
+}
+
+/** The months' totals up to and including `last`. */
+export function monthsThrough(months: readonly MonthSummary[], last: Day): MonthTotals[] {
+  return months
+    .filter(({ month }) => month <= monthOf(last))
+    .map(({ month, totals, days }) => ({
+      month,
+      totals:
+        month < monthOf(last)
+          ? totals
+          : days.reduce((all, [day, own]) => (day <= last ? addTotals(all, own) : all), NO_TOTALS),
+    }));
+}
+
+function totalsOf(entry: Entry): Totals {
+  switch (entry.kind) {
+    case "earning": {
+      const { amount, tips, hours } = entry;
+      return { ...NO_TOTALS, entries: 1, pay: amount, tips, hours, timedGross: hours > 0 ? amount + tips : 0 };
+    }
+    case "expense":
+      return { ...NO_TOTALS, entries: 1, expenses: entry.amount };
+    case "trip":
+      return { ...NO_TOTALS, entries: 1, miles: entry.miles };
+  }
+}
+
+/** Adds up the rows that share a key. The result is sorted by key. */
+export function groupTotals<Key extends string | null>(rows: readonly [Key, Totals][]): [Key, Totals][] {
+  const groups = new Map<Key, Totals>();
+  for (const [key, totals] of rows) groups.set(key, addTotals(groups.get(key) ?? NO_TOTALS, totals));
+  return [...groups].sort(([a], [b]) => ((a ?? "") < (b ?? "") ? -1 : 1));
+}
+
+/** Joins summaries of one month into one. */
+function joinSummaries(month: Month, parts: readonly MonthSummary[]): MonthSummary {
+  return {
+    month,
+    totals: totalsOver(parts),
+    days: groupTotals(parts.flatMap((part) => part.days)),
+    platforms: groupTotals(parts.flatMap((part) => part.platforms)),
+    categories: groupTotals(parts.flatMap((part) => part.categories)),
+  };
+}
+
+/** One summary for each month among `parts`, in date order. */
+export function mergeSummaries(parts: readonly MonthSummary[]): MonthSummary[] {
+  const byMonth = new Map<Month, MonthSummary[]>();
+  for (const part of parts) {
+    const group = byMonth.get(part.month);
+    if (group) group.push(part);
+    else byMonth.set(part.month, [part]);
+  }
+  return [...byMonth.keys()].sort().map((month) => joinSummaries(month, byMonth.get(month)!));
+}
+
+/** One summary for each month that has entries, in date order. */
+export function summarize(entries: readonly Entry[]): MonthSummary[] {
+  return mergeSummaries(
+    entries.map((entry) => {
+      const totals = totalsOf(entry);
+      return {
+        month: monthOf(entry.date),
+        totals,
+        days: [[entry.date, totals]],
+        platforms: [[entry.platformId, totals]],
+        categories: entry.kind === "expense" ? [[entry.categoryId, totals]] : [],
+      };
+    }),
+  );
+}
