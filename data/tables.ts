@@ -3,7 +3,7 @@ import { readYearFile, yearFileNames } from "./year-files";
 
 export const TABLE_YEARS: readonly number[] = yearFileNames.flatMap((name) => /\d{4}/.exec(name) ?? []).map(Number);
 export const FIRST_TAX_YEAR = Math.min(...TABLE_YEARS);
-const NEWEST_TAX_YEAR = Math.max(...TABLE_YEARS);
+export const NEWEST_TAX_YEAR = Math.max(...TABLE_YEARS);
 
 const loaded = new Map<number, TaxTable>();
 
