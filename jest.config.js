@@ -11,6 +11,12 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/**/__tests__/**/*.test.{ts,tsx}", `!${PURE_TESTS}`],
+  moduleNameMapper: {
+    ...shared.moduleNameMapper,
+    // The stock mock does not encrypt. The web module does, with Node's WebCrypto.
+    "^\\./ExpoCryptoAES$": "./ExpoCryptoAES.web",
+    "^expo-(sqlite|secure-store)$": "<rootDir>/test-support/native/$1.ts",
+  },
   resolver: "react-native-worklets/jest/resolver.js",
   transformIgnorePatterns: ["node_modules/(?!(jest-)?react-native|@react-native|expo|@expo|standard-navigation|uuid)"],
 });

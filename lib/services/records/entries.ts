@@ -41,3 +41,6 @@ export type EntryKind = Entry["kind"];
 
 /** Enough to find a stored entry. An id is unique only among entries of one kind. */
 export type EntryRef = Pick<Entry, "kind" | "id" | "date">;
+
+export const isSameEntry = (a: EntryRef, b: EntryRef): boolean =>
+  a.id === b.id && a.kind === b.kind && a.date === b.date;

@@ -119,3 +119,30 @@ export function summarize(entries: readonly Entry[]): MonthSummary[] {
     }),
   );
 }
+
+function negateTotals(totals: Totals): Totals {
+  return Object.fromEntries(Object.entries(totals).map(([name, value]) => [name, -value])) as unknown as Totals;
+}
+
+/** Applies `change` to each of a summary's groupings. */
+function mapGroups(summary: MonthSummary, change: <Key>(rows: [Key, Totals][]) => [Key, Totals][]): MonthSummary {
+  const { days, platforms, categories } = summary;
+  return { ...summary, days: change(days), platforms: change(platforms), categories: change(categories) };
+}
+
+function negateSummary(summary: MonthSummary): MonthSummary {
+  const negated = mapGroups(summary, (rows) => rows.map(([key, totals]) => [key, negateTotals(totals)]));
+  return { ...negated, totals: negateTotals(summary.totals) };
+}
+
+/** One month's summary after some of its entries come and go, without reading the rest. Undefined if none remain. */
+export function adjustSummary(
+  summary: MonthSummary | undefined,
+  added: readonly Entry[],
+  removed: readonly Entry[],
+): MonthSummary | undefined {
+  const changes = [...summarize(added), ...summarize(removed).map(negateSummary)];
+  const [merged] = mergeSummaries(summary ? [summary, ...changes] : changes);
+  if (!merged?.totals.entries) return undefined;
+  return mapGroups(merged, (rows) => rows.filter(([, { entries }]) => entries > 0));
+}
