@@ -52,3 +52,17 @@ export function formatNumber(value: number): string {
 export function formatPercent(fraction: number): string {
   return `${formatNumber(fraction * 100)}%`;
 }
+
+/** Splits `total` in proportion to `weights`, into whole parts that add up to it. With no weight, all parts are 0. */
+export function apportion(total: number, weights: readonly number[]): number[] {
+  const whole = sum(weights);
+  if (whole === 0) return weights.map(() => 0);
+  let runningWeight = 0;
+  let given = 0;
+  return weights.map((weight) => {
+    runningWeight += weight;
+    const part = roundHalfUp((total * runningWeight) / whole) - given;
+    given += part;
+    return part;
+  });
+}

@@ -3,7 +3,7 @@ import { FIRST_TAX_YEAR } from "@/data/tables";
 import { type Day, firstDayOfYear, yearOf } from "../calendar";
 import type { Books } from "./books";
 import { NO_WITHHOLDING, PROFILE_DEFAULTS } from "./defaults";
-import type { Category, Payment, Profile, Setup, W2Job } from "./setup";
+import type { Category, Payment, Platform, Profile, Setup, W2Job } from "./setup";
 import type { MonthSummary } from "./summary";
 
 /** One tax year's records, as of one day. */
@@ -13,6 +13,7 @@ export interface YearRecords {
   profile: Profile;
   job: W2Job | null;
   payments: Payment[];
+  platforms: Platform[];
   categories: Category[];
   months: MonthSummary[];
 }
@@ -61,6 +62,7 @@ export function yearRecords({ setup, months }: Books, taxYear: number, today: Da
     today,
     ...yearSetup(setup, taxYear),
     payments: setup.payments.filter((payment) => payment.taxYear === taxYear),
+    platforms: setup.platforms,
     categories: setup.categories,
     months: months.filter(({ month }) => yearOf(month) === taxYear),
   };

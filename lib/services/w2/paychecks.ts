@@ -25,7 +25,7 @@ function paydaysAround(payDate: Day, frequency: PayFrequency): Paychecks {
  * Some years hold a 27th or 53rd payday. Without pay to date the year's wages count only the usual number,
  * so withholding must not count the extra one either.
  */
-export function paychecksOf({ asOf, periodsPerYear, payToDate, hasEnded }: W2Job): Paychecks {
+export function paychecksOf({ asOf, periodsPerYear, payToDate, hasEnded }: Omit<W2Job, "id">): Paychecks {
   const { soFar, left } = paydaysAround(asOf, periodsPerYear);
   if (hasEnded) return { soFar, left: 0 };
   return { soFar, left: payToDate === null ? Math.max(0, periodsPerYear - soFar) : left };
