@@ -1,0 +1,1 @@
+export { CalculationScreen as default } from "@/components/estimate/CalculationScreen";

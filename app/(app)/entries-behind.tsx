@@ -1,0 +1,1 @@
+export { EntriesBehindScreen as default } from "@/components/entries/EntriesScreen";

@@ -1,0 +1,1 @@
+export { EditPlatformScreen as default } from "@/components/platforms/EditPlatformScreen";

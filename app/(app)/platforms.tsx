@@ -1,0 +1,1 @@
+export { PlatformsScreen as default } from "@/components/platforms/PlatformsScreen";

@@ -1,0 +1,54 @@
+import { type ReactNode, useMemo } from "react";
+
+import { openCalculation } from "@/components/estimate/open-calculation";
+import { RuledCard } from "@/components/ui/Card";
+import { Section } from "@/components/ui/Layout";
+import { ValueRow } from "@/components/ui/ValueRow";
+import type { Estimate } from "@/lib/services/estimate/estimate";
+import type { Calculation } from "@/lib/services/steps/calculation";
+import { printFigure } from "@/lib/services/steps/print";
+import { comparePlatforms } from "@/lib/services/tools/platforms";
+
+function FigureRow({ calculation, hint }: { calculation: Calculation; hint?: string }): ReactNode {
+  return (
+    <ValueRow
+      label={calculation.title}
+      hint={hint}
+      value={printFigure(calculation.result)}
+      onPress={() => openCalculation(calculation)}
+    />
+  );
+}
+
+export function Pace({ estimate }: { estimate: Estimate }): ReactNode {
+  const { lines, savingsRate, outlook, household } = estimate;
+  const { yearEnded } = household.filer;
+  const { hourlyRate } = useMemo(() => comparePlatforms(estimate), [estimate]);
+  return (
+    <Section label={yearEnded ? "The whole year" : "At this pace"}>
+      <RuledCard>
+        <FigureRow
+          calculation={lines.projectedTax}
+          hint={
+            yearEnded
+              ? undefined
+              : outlook.isScaled
+                ? "For the full year"
+                : "So far. A full-year pace shows from January 15."
+          }
+        />
+        {!yearEnded && (
+          <FigureRow
+            calculation={savingsRate}
+            hint={outlook.isScaled ? undefined : "This will rise if your income passes the tax-free amount."}
+          />
+        )}
+        {hourlyRate ? (
+          <FigureRow calculation={hourlyRate} hint="After taxes and expenses" />
+        ) : (
+          <ValueRow label="Effective hourly rate" value="—" hint="Log hours with your earnings to see it." />
+        )}
+      </RuledCard>
+    </Section>
+  );
+}

@@ -1,0 +1,46 @@
+import Constants from "expo-constants";
+import type { ReactNode } from "react";
+
+import { NotAdvice } from "@/components/estimate/NotAdvice";
+import { RuledCard } from "@/components/ui/Card";
+import { Choices, type Option } from "@/components/ui/Choices";
+import { Section } from "@/components/ui/Layout";
+import { Screen } from "@/components/ui/Screen";
+import { Text } from "@/components/ui/Text";
+import { type ThemeChoice, usePreferences } from "@/lib/store/preferences";
+
+import { ProfileRow } from "./ProfileRow";
+
+const THEMES: Option<ThemeChoice>[] = [
+  { value: "system", label: "System" },
+  { value: "light", label: "Light" },
+  { value: "dark", label: "Dark" },
+];
+
+export function SettingsScreen(): ReactNode {
+  const { theme } = usePreferences();
+  return (
+    <Screen title="Settings">
+      <RuledCard>
+        <ProfileRow />
+      </RuledCard>
+
+      <Section label="Theme">
+        <Choices
+          label="Theme"
+          look="segments"
+          options={THEMES}
+          value={theme}
+          onChange={(chosen) => usePreferences.setState({ theme: chosen })}
+        />
+      </Section>
+
+      <Section label="About">
+        <NotAdvice />
+        <Text variant="small" color="muted">
+          Gig Tax Set Aside {Constants.expoConfig?.version}
+        </Text>
+      </Section>
+    </Screen>
+  );
+}
