@@ -21,9 +21,20 @@ function fullBracketTaxes(brackets: readonly Bracket[], reached: number): Term[]
   });
 }
 
+const topBracketReached = (brackets: readonly Bracket[], amount: Figure): number =>
+  brackets.filter(({ start }) => start.value < amount.value).length - 1;
+
+/** Each slice of `amount`, which is above $0, times its own rate: all of a bracket tax in one equation. */
+export function bracketSlices(amount: Figure, brackets: readonly Bracket[]): Term {
+  const reached = topBracketReached(brackets, amount);
+  const { start, rate } = brackets[reached]!;
+  const [first, ...others] = [...fullBracketTaxes(brackets, reached), times(minus(amount, start), rate)];
+  return plus(first, ...others);
+}
+
 /** Taxes each slice of `taxable`, which is above $0, at its own rate. `name` is what the result is called. */
 export function bracketTax(sheet: Worksheet, name: string, taxable: Figure, brackets: readonly Bracket[]): Figure {
-  const reached = brackets.filter(({ start }) => start.value < taxable.value).length - 1;
+  const reached = topBracketReached(brackets, taxable);
   const { start, rate } = brackets[reached]!;
   if (brackets.length === 1) {
     return sheet.work(
@@ -35,7 +46,11 @@ export function bracketTax(sheet: Worksheet, name: string, taxable: Figure, brac
 
   const gauge = { brackets, taxable: taxable.value, fromWages: 0 };
   if (reached === 0) {
-    return sheet.work(name, say`All of it fits in the lowest bracket, taxed at ${rate}.`, times(taxable, rate), gauge);
+    const text =
+      rate.value === 0
+        ? say`The first ${brackets[1]!.start} of taxable income is not taxed, and all of it fits under that.`
+        : say`All of it fits in the lowest bracket, taxed at ${rate}.`;
+    return sheet.work(name, text, times(taxable, rate), gauge);
   }
 
   const topSlice = times(minus(taxable, start), rate);
@@ -48,7 +63,9 @@ export function bracketTax(sheet: Worksheet, name: string, taxable: Figure, brac
     "tax on the first part",
     reached === 1
       ? say`The first ${start} fills the lowest bracket, taxed at ${brackets[0]!.rate}.`
-      : say`The first ${start} fills ${reached} brackets, each taxed at its own rate.`,
+      : brackets[0]!.rate.value === 0
+        ? say`The first ${start} fills ${reached} brackets. The lowest ${brackets[1]!.start} is not taxed, and each bracket after it has its own rate.`
+        : say`The first ${start} fills ${reached} brackets, each taxed at its own rate.`,
     plus(first, ...others),
     gauge,
   );

@@ -1,5 +1,5 @@
 import { minus } from "../steps/arithmetic";
-import type { Step, Working } from "../steps/calculation";
+import type { About, Step, Working } from "../steps/calculation";
 import { type Figure, renamed } from "../steps/figure";
 import { say } from "../steps/sentence";
 import type { Worksheet } from "../steps/worksheet";
@@ -14,15 +14,21 @@ export function noProfitNoTax(sheet: Worksheet, profit: Figure): Figure {
   );
 }
 
+/** A return's tax with its steps, and the income that its brackets tax. */
+export interface TaxReturn extends Working {
+  taxableIncome: Figure;
+}
+
 /** Shows one gauge for both returns: the one with gig profit, marked with how far wages alone fill it. */
-function withWagesMarked(steps: readonly Step[], withoutGig: readonly Step[]): Step[] {
-  const fromWages = withoutGig.find((step) => step.gauge)?.gauge?.taxable ?? 0;
-  return steps.map((step) => (step.gauge ? { ...step, gauge: { ...step.gauge, fromWages } } : step));
+function withWagesMarked(steps: readonly Step[], fromWages: Figure): Step[] {
+  return steps.map((step) =>
+    step.gauge ? { ...step, gauge: { ...step.gauge, fromWages: Math.min(fromWages.value, step.gauge.taxable) } } : step,
+  );
 }
 
 /** The tax that gig profit adds: the tax with it, less the tax without it, and never below $0. */
-export function gigShare(sheet: Worksheet, withGig: Working, withoutGig: Working): Figure {
-  const steps = withWagesMarked(withGig.steps, withoutGig.steps);
+export function gigShare(sheet: Worksheet, withGig: Working, withoutGig: TaxReturn): Figure {
+  const steps = withWagesMarked(withGig.steps, withoutGig.taxableIncome);
   if (withoutGig.result.value === 0) {
     const tax = sheet.include({ ...withGig, steps });
     if (tax.value > 0) sheet.tell(say`Without gig profit this tax would be $0, so all of it comes from gig work.`);
@@ -41,4 +47,15 @@ export function gigShare(sheet: Worksheet, withGig: Working, withoutGig: Working
     minus(taxWith, taxWithout),
     say`The tax is ${taxWith} with gig profit and ${taxWithout} without it, so gig work adds nothing.`,
   );
+}
+
+/** Describes a tax on all of a household's income, with or without gig profit. `taxName` starts with a proper name. */
+export function aboutWholeTax(taxName: string, hasGig: boolean, source: string): About {
+  return {
+    title: hasGig ? `${taxName} on all income` : `${taxName} on wages`,
+    summary: hasGig
+      ? say`This is the ${taxName} on your whole year's income, gig profit included.`
+      : say`This is the ${taxName} you would owe with no gig work.`,
+    source,
+  };
 }

@@ -34,6 +34,11 @@ export function plus(first: Term, ...rest: Term[]): Term {
   return rest.reduce(add, first);
 }
 
+/** Keeps a zero, for a total that must be shown as an equation. */
+export function sumOfBoth(left: Term, right: Term): Operation {
+  return { left, operator: "+", right, value: left.value + right.value };
+}
+
 /** Zeros are left out, so taking nothing from a figure gives that figure. */
 export function minus(first: Term, ...rest: Term[]): Term {
   return rest.reduce(subtract, first);
