@@ -22,7 +22,11 @@ export function incomeWords({ wages, spouseWages }: Filer, { profit }: GigIncome
     profit.value > 0 && "gig profit",
   ].filter((kind) => kind !== false);
   const last = kinds.pop() ?? "income";
-  return kinds.length > 0 ? say`your ${kinds.join(", ")} and ${last}` : say`your ${last}`;
+  if (kinds.length === 0) return say`your ${last}`;
+  // Without a second "your", the gig profit would read as the spouse's.
+  return spouseWages.value > 0
+    ? say`your ${kinds.join(", your ")} and your ${last}`
+    : say`your ${kinds.join()} and ${last}`;
 }
 
 /** Federal AGI: Form 1040, line 11. Most states start from it too. */

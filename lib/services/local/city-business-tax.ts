@@ -21,7 +21,7 @@ export function cityBusinessTax(filer: Filer, profit: Figure): Working {
   const exemption = figures.dollars(rule.exemption, "exemption");
   const taxable = sheet.work(
     "taxed profit",
-    say`The city taxes larger businesses. First it sets aside up to ${cap} as pay for your own work, and ${exemption} more.`,
+    say`At this profit the city taxes you as a business. It leaves out up to ${cap} as pay for your own work, and ${exemption} more.`,
     minus(profit, share.value < cap.value ? share : cap, exemption),
   );
   const rate = figures.percent(rule.rate, "tax rate");

@@ -13,7 +13,7 @@ export function typedRateOf({ profile }: Filer): Figure | undefined {
 export function taxAtTypedRate(sheet: Worksheet, base: Figure, rate: Figure): Figure {
   return sheet.work(
     "local tax",
-    say`Tax your ${base.name} at the ${rate} local rate that you entered.`,
+    say`The ${rate} local rate that you entered applies to all of your ${base.name}.`,
     times(base, rate),
   );
 }

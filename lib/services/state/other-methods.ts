@@ -21,7 +21,7 @@ export function spousesApart(facts: ReturnFacts): Working | undefined {
 
   const taxOn = (income: Figure, whose: ReturnFacts["whose"]): { facts: TaxableFacts; tax: Figure } => {
     sheet.tell(say`Work out ${whose} tax, on ${income} of income.`);
-    const taxable = takeDeductions(sheet, { ...facts, filer: separateFiler, income, whose });
+    const taxable = takeDeductions(sheet, { ...facts, filer: separateFiler, income, whose, spousesApart: true });
     const tax = applyRates(sheet, taxable);
     return { facts: taxable, tax: renamed(pooled ? tax : applyAdjustments(sheet, taxable, tax), `${whose} tax`) };
   };

@@ -2,7 +2,7 @@ import type { PerStatus } from "@/data/schema/parts";
 import type { DeductionRule, StateRules } from "@/data/schema/state";
 
 import type { FederalReturn } from "../federal/federal-return";
-import type { Filer } from "../income-tax/filer";
+import { type Filer, FILER_PHRASES } from "../income-tax/filer";
 import type { TableFigures } from "../income-tax/table-figures";
 import type { Term } from "../steps/arithmetic";
 import type { Working } from "../steps/calculation";
@@ -18,6 +18,8 @@ export interface ReturnFacts {
   state: string;
   /** Whose return this is, for sentences. */
   whose: "your" | "your spouse's";
+  /** This is one spouse's half of a joint return. */
+  spousesApart?: boolean;
   /** The state's measure of income, which its phase-outs and limits test. */
   income: Figure;
   incomeWord: "AGI" | "income";
@@ -35,6 +37,11 @@ export interface TaxableFacts extends ReturnFacts {
 /** An amount to deduct, with any steps that work it out, and the sentence that goes with taking it off. */
 export interface Deduction extends Working {
   why: Sentence;
+}
+
+/** Completes "the amount for …". */
+export function filerPhrase({ filer, spousesApart }: ReturnFacts, status = filer.profile.filingStatus): string {
+  return spousesApart ? "each spouse" : FILER_PHRASES[status];
 }
 
 /** A figure from the federal return, which a tap opens. */

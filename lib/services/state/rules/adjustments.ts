@@ -1,7 +1,7 @@
 import type { AdjustmentRule } from "@/data/schema/state";
 
 import type { Figure } from "../../steps/figure";
-import type { Worksheet } from "../../steps/worksheet";
+import { Worksheet } from "../../steps/worksheet";
 import type { TaxableFacts } from "../return-facts";
 import { newYorkRecapture } from "../unique/new-york";
 import { ohioCredits } from "../unique/ohio";
@@ -40,7 +40,13 @@ function adjust(sheet: Worksheet, facts: TaxableFacts, rule: AdjustmentRule, tax
   }
 }
 
-/** Applies the state's credits and add-ons in order. One that does not change this return's tax adds no step. */
+/** Applies the state's credits and add-ons in order. */
 export function applyAdjustments(sheet: Worksheet, facts: TaxableFacts, tax: Figure): Figure {
-  return facts.rules.adjustments.reduce((soFar, rule) => adjust(sheet, facts, rule, soFar), tax);
+  return facts.rules.adjustments.reduce((soFar, rule) => {
+    const draft = new Worksheet();
+    const { result, steps } = draft.working(adjust(draft, facts, rule, soFar));
+    if (result.value !== soFar.value) return sheet.include({ result, steps });
+    // A rule that changes nothing may say why, but its arithmetic decided nothing.
+    return sheet.include({ result: soFar, steps: steps.filter((step) => !step.equation) });
+  }, tax);
 }

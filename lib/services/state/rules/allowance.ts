@@ -2,11 +2,10 @@
 import type { FilingStatus } from "@/data/schema/common";
 import type { Rule } from "@/data/schema/state";
 
-import { FILER_PHRASES } from "../../income-tax/filer";
 import { TableFigures } from "../../income-tax/table-figures";
 import { say } from "../../steps/sentence";
 import { Worksheet } from "../../steps/worksheet";
-import { amountOf, type Deduction, type ReturnFacts } from "../return-facts";
+import { amountOf, type Deduction, filerPhrase, type ReturnFacts } from "../return-facts";
 import { itemizedPayrollTax } from "./payroll-tax";
 import { phasedOut } from "./phase-out";
 
@@ -19,8 +18,8 @@ function allowanceFor(facts: ReturnFacts, rule: Rule<"allowance">, status: Filin
     amount.value < full.value
       ? say`So the ${state} ${rule.name} makes ${amount} tax-free.`
       : rule.amount === "federal"
-        ? say`${state} uses the federal ${rule.name}, which makes ${amount} tax-free for ${FILER_PHRASES[status]}.`
-        : say`The ${state} ${rule.name} makes ${amount} tax-free for ${FILER_PHRASES[status]}.`;
+        ? say`${state} uses the federal ${rule.name}, which makes ${amount} tax-free for ${filerPhrase(facts, status)}.`
+        : say`The ${state} ${rule.name} makes ${amount} tax-free for ${filerPhrase(facts, status)}.`;
   return { ...sheet.working(amount), why };
 }
 

@@ -2,7 +2,6 @@
 import type { Rule } from "@/data/schema/state";
 
 import { takeCredit } from "../../income-tax/credit";
-import { FILER_PHRASES } from "../../income-tax/filer";
 import { TableFigures } from "../../income-tax/table-figures";
 import { roundHalfUp } from "../../money";
 import { minus, times } from "../../steps/arithmetic";
@@ -10,7 +9,7 @@ import { cite } from "../../steps/calculation";
 import type { Figure } from "../../steps/figure";
 import { say } from "../../steps/sentence";
 import type { Worksheet } from "../../steps/worksheet";
-import { amountOf, type TaxableFacts } from "../return-facts";
+import { amountOf, filerPhrase, type TaxableFacts } from "../return-facts";
 import { phasedOut } from "./phase-out";
 
 export function fixedCredit(sheet: Worksheet, facts: TaxableFacts, rule: Rule<"credit">, tax: Figure): Figure {
@@ -31,8 +30,7 @@ export function fixedCredit(sheet: Worksheet, facts: TaxableFacts, rule: Rule<"c
     : { income: facts.income, incomeWord: facts.incomeWord };
   const credit = phasedOut(sheet, filer, rule.phaseOut, { full, ...tested });
   if (share || credit.value < full.value) return takeCredit(sheet, tax, credit);
-  const who = FILER_PHRASES[filer.profile.filingStatus];
-  return takeCredit(sheet, tax, credit, say`The ${state} ${rule.name} is ${credit} for ${who}.`);
+  return takeCredit(sheet, tax, credit, say`The ${state} ${rule.name} is ${credit} for ${filerPhrase(facts)}.`);
 }
 
 export function percentCredit(sheet: Worksheet, facts: TaxableFacts, rule: Rule<"percentCredit">, tax: Figure): Figure {

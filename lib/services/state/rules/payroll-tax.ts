@@ -74,8 +74,9 @@ export function cappedPayrollTax({ filer, federal, state }: ReturnFacts, rule: R
     say`Add the two spouses' Social Security and Medicare tax, counting no more than ${cap} each.`,
     plus(own, ...spouse),
   );
+  const includingSeTax = federal.gig.seTax.value > 0 ? " Self-employment tax counts." : "";
   return {
     ...sheet.working(renamed(total, "payroll tax deduction")),
-    why: say`${state} lets each person deduct up to ${cap} of the Social Security and Medicare tax they pay.`,
+    why: say`${state} lets each person deduct up to ${cap} of the Social Security and Medicare tax they pay.${includingSeTax}`,
   };
 }

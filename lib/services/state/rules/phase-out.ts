@@ -70,13 +70,17 @@ function byRates(phasing: Phasing, { rates, floorPercent = 0 }: Rule<"rates">): 
     start: { ...start, name: "phase-out start" },
     rate: { ...rate, name: "phase-out rate" },
   }));
-  const { start } = brackets[1]!;
+  const { start, rate } = brackets[1]!;
   if (income.value <= start.value) return full;
 
   const slices = bracketSlices(income, brackets);
   const floor = { ...full, value: roundHalfUp((full.value * floorPercent) / 100) };
   if (full.value - roundHalfUp(slices.value) <= floor.value) return atFloor(phasing, start, floor);
-  return takeCut(phasing, sheet.work("cut", say`${shrinks(phasing, start)} Find the cut.`, slices));
+  const faster = brackets[2] && income.value > brackets[2].start.value ? brackets[2] : undefined;
+  const how = faster
+    ? say`The cut is ${rate} of the part over that, rising to ${faster.rate} above ${faster.start}.`
+    : say`The cut is ${rate} of the part over that.`;
+  return takeCut(phasing, sheet.work("cut", say`${shrinks(phasing, start)} ${how}`, slices));
 }
 
 function overRange(phasing: Phasing, rule: Rule<"range">): Figure {

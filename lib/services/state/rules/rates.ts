@@ -15,7 +15,9 @@ import { halfOf, hasTwoEarners, lowerIncomeOf, taxInTwoParts } from "./two-earne
 /** Spouses share deductions freely. They save most by giving them to the higher earner until the incomes are level. */
 function levelledTax(sheet: Worksheet, facts: TaxableFacts, brackets: Bracket[]): Figure {
   const { filer, state, ownIncome, taxableIncome } = facts;
-  sheet.tell(say`${state} lets each spouse use the brackets on their own part of the income, on one return.`);
+  sheet.tell(
+    say`${state} lets a couple split their taxable income into two parts, one for each spouse. Each part starts in the lowest bracket.`,
+  );
   if (Math.min(ownIncome.value, filer.spouseWages.value) > taxableIncome.value / 2) {
     return taxInTwoParts(sheet, taxableIncome, halfOf(sheet, taxableIncome), brackets);
   }

@@ -39,12 +39,15 @@ export function taxInTwoParts(sheet: Worksheet, taxableIncome: Figure, first: Fi
     minus(taxableIncome, first),
     say`No taxable income is left for a second part.`,
   );
+  const [lowest, next] = brackets;
+  const how =
+    next && lowest!.rate.value === 0 ? say`Its first ${next.start} is not taxed.` : say`Start from the lowest bracket.`;
   const taxOn = (part: Figure, which: string): Figure =>
     part.value === 0
       ? part
       : sheet.work(
           `tax on ${which} part`,
-          say`Tax the ${which} part, ${part}, by itself. Each bracket has its own rate.`,
+          say`Tax the ${which} part, ${part}, by itself. ${how}`,
           bracketSlices(part, brackets),
         );
   return sheet.work(
@@ -96,7 +99,9 @@ export function marriageCredit(
   if (tax.value === 0 || !hasTwoEarners(facts)) return tax;
   const figures = new TableFigures(filer, rule);
   const draft = new Worksheet();
-  draft.tell(say`You both have income, so ${state} gives a ${rule.name}. It works as if you were two single filers.`);
+  draft.tell(
+    say`You both have income, so ${state} gives a ${rule.name}. To find it, split your taxable income into two parts and tax each like a single filer.`,
+  );
   const lower = lowerIncomeOf(draft, facts);
   const qualifies =
     lower.value > figures.dollars(rule.lowerIncomeOver, "limit").value &&

@@ -38,10 +38,10 @@ export function newYorkRecapture(
     const rate = figures.percent(rule.flatRate, "flat rate");
     const saving = sheet.work(
       "saving",
-      say`${why} Find the saving next to a flat ${rate}.`,
+      say`${why} That saving is the gap between a flat ${rate} and your tax.`,
       minus(times(taxableIncome, rate), tax),
     );
-    return sheet.work("tax with take-back", say`Add that to the tax.`, plus(tax, phasedIn(saving, start)));
+    return sheet.work("tax with take-back", say`Add the take-back to the tax.`, plus(tax, phasedIn(saving, start)));
   }
 
   const from = figures.dollars(tier[0], "bracket start");

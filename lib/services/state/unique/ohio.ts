@@ -3,7 +3,7 @@ import type { DeductionRule, Rule } from "@/data/schema/state";
 
 import { atMost, takeCredit } from "../../income-tax/credit";
 import { TableFigures, upToWords } from "../../income-tax/table-figures";
-import { sum } from "../../money";
+import { roundHalfUp, sum } from "../../money";
 import { minus, plus, times } from "../../steps/arithmetic";
 import { type Figure, money, renamed, smaller } from "../../steps/figure";
 import { say } from "../../steps/sentence";
@@ -23,7 +23,7 @@ export function ohioBusinessDeduction(facts: ReturnFacts, rule: Rule<"ohioBusine
   return {
     result: renamed(smaller(businessIncomeOf(facts), cap), DEDUCTION),
     steps: [],
-    why: say`Ohio does not tax the first ${cap} of business income, and gig profit counts as that.`,
+    why: say`Gig profit is business income, and Ohio does not tax the first ${cap} of it.`,
   };
 }
 
@@ -35,7 +35,7 @@ function taxOnOtherIncome(sheet: Worksheet, figures: TableFigures, rule: Rule<"o
   if (reached === 0) {
     return sheet.zero(
       "income tax",
-      say`Ohio does not tax ${income} of wages, since its tax starts above ${brackets[1]!.start}.`,
+      say`Ohio tax on wages starts above ${brackets[1]!.start}. Your taxable wages are ${income}, so they owe none.`,
     );
   }
   const base = figures.dollars(rule.baseTaxes[reached]!, "base tax");
@@ -55,7 +55,11 @@ export function ohioTax(sheet: Worksheet, facts: TaxableFacts, rule: Rule<"ohio"
   const rate = figures.percent(rule.businessRate, "business rate");
   const why = say`Ohio taxes business income at a flat ${rate}.`;
   if (overCap.value >= taxableIncome.value) {
-    return sheet.work("income tax", say`${why} All of your taxable income counts as that.`, times(taxableIncome, rate));
+    return sheet.work(
+      "income tax",
+      say`${why} All of your taxable income is business income.`,
+      times(taxableIncome, rate),
+    );
   }
   const business = sheet.work("business income", say`Find the profit that the deduction did not cover.`, overCap);
   const other = sheet.work(
@@ -64,7 +68,7 @@ export function ohioTax(sheet: Worksheet, facts: TaxableFacts, rule: Rule<"ohio"
     minus(taxableIncome, business),
   );
   const otherTax = taxOnOtherIncome(sheet, figures, rule, other);
-  return sheet.work("income tax", why, plus(otherTax, times(business, rate)));
+  return sheet.work("income tax", say`${why} Add that to the tax on wages.`, plus(otherTax, times(business, rate)));
 }
 
 export function ohioCredits(sheet: Worksheet, facts: TaxableFacts, rule: Rule<"ohioCredits">, tax: Figure): Figure {
@@ -88,6 +92,7 @@ export function ohioCredits(sheet: Worksheet, facts: TaxableFacts, rule: Rule<"o
   if (!qualifies || left.value === 0) return left;
 
   const share = figures.percent(figures.tier(joint.shares, tested)!.value, "credit rate");
+  if (roundHalfUp(times(left, share).value) === 0) return left;
   const credit = sheet.work(
     "joint filing credit",
     say`You each have at least ${needed} of income that Ohio taxes, so you get a joint filing credit. At your AGI it is ${share} of the tax.`,
