@@ -36,7 +36,11 @@ const phaseOutSchema = z.discriminatedUnion("kind", [
     floor: amount.optional(),
   }),
   rule("percentSteps", { start: amount, step: amount, cutPercent: rate }),
-  rule("rates", { rates: brackets, floorPercent: percentSchema.optional() }),
+  /** The first row is the income that causes no cut. */
+  rule("rates", {
+    rates: perStatus(bracketsSchema.refine((rows) => rows.length > 1)),
+    floorPercent: percentSchema.optional(),
+  }),
   rule("range", { start: amount, width: amount, roundCutDownTo: dollarsSchema.optional() }),
   /** Rows of `[income over, amount]`. Up to the first row, the amount is not cut. */
   rule("tiers", { tiers: perStatus(z.array(z.tuple([dollarsSchema, dollarsSchema]))) }),
