@@ -1,6 +1,8 @@
 // Checks a calculation from its printed text alone, as a reader with a calculator would.
 import { plainCalculation } from "@/lib/services/steps/plain";
-import { printFigure, tokensOf } from "@/lib/services/steps/print";
+import { printFigure } from "@/lib/services/steps/print";
+
+export { reachableFrom } from "@/lib/services/steps/reachable";
 
 function calculate(printed) {
   const source = printed
@@ -32,15 +34,4 @@ export function explanationFaults(calculation) {
     faults.push(`ends in ${last}, not ${printFigure(calculation.result)}`);
   }
   return faults.map((fault) => `${title} ${fault}`);
-}
-
-/** The calculations and all those that a reader can reach from them by tapping figures. */
-export function reachableFrom(calculations) {
-  const found = new Set(calculations);
-  for (const { steps } of found) {
-    for (const { equation } of steps) {
-      for (const token of equation ? tokensOf(equation) : []) if (token.from) found.add(token.from);
-    }
-  }
-  return [...found];
 }

@@ -53,16 +53,16 @@ export function formatPercent(fraction: number): string {
   return `${formatNumber(fraction * 100)}%`;
 }
 
-/** Splits `total` in proportion to `weights`, into whole parts that add up to it. With no weight, all parts are 0. */
+/**
+ * Splits `total` in proportion to `weights`, into whole parts that add up to it. The parts that lost most in
+ * rounding down get what is left over, earliest first. With no weight, all parts are 0.
+ */
 export function apportion(total: number, weights: readonly number[]): number[] {
   const whole = sum(weights);
   if (whole === 0) return weights.map(() => 0);
-  let runningWeight = 0;
-  let given = 0;
-  return weights.map((weight) => {
-    runningWeight += weight;
-    const part = roundHalfUp((total * runningWeight) / whole) - given;
-    given += part;
-    return part;
-  });
+  const exact = weights.map((weight) => (total * weight) / whole);
+  const parts = exact.map(Math.floor);
+  const byLoss = exact.map((share, i) => ({ i, loss: share - parts[i]! })).sort((a, b) => b.loss - a.loss || a.i - b.i);
+  for (const { i } of byLoss.slice(0, total - sum(parts))) parts[i]!++;
+  return parts;
 }

@@ -12,6 +12,8 @@ export function projectedTaxLine({ outlook, records, household }: Basis): Calcul
   const sheet = new Worksheet();
   sheet.include(outlook.calculation);
   const tax = totalGigTax(sheet, outlook.taxes, "full-year tax", say`that profit`);
+  // A lone tax needs no sum, so its own steps lead to the result.
+  if (tax.from) sheet.include(tax.from);
   return sheet.finish(tax, "full-year tax", {
     title: household.filer.yearEnded ? "Gig tax for the year" : "Projected gig tax",
     summary: household.filer.yearEnded

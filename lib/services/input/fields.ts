@@ -63,11 +63,11 @@ export function moneyField(maxDollars: number = LIMITS.dollars): TypedField<Cent
 }
 
 export function hoursField(max: number = LIMITS.hoursPerEntry): TypedField<number | null> {
-  return numberField({ what: "hours", max, decimals: 2, example: "7.5", unit: /h(ou)?r?s?$/i });
+  return numberField({ what: "hours", max, decimals: 6, example: "7.5", unit: /h(ou)?r?s?$/i });
 }
 
 export function milesField(max: number = LIMITS.milesPerTrip): TypedField<number | null> {
-  return numberField({ what: "miles", max, decimals: 2, example: "42.5", unit: /mi(les?)?$/i });
+  return numberField({ what: "miles", max, decimals: 6, example: "42.5", unit: /mi(les?)?$/i });
 }
 
 export function percentField(max: number): TypedField<number | null> {

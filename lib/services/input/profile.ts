@@ -37,8 +37,7 @@ export function spouseWithholdingOf({
 
 export const isStateCode = (code: string): code is StateCode => (STATE_CODES as string[]).includes(code);
 
-/** Onboarding and the profile screen share this form. */
-export const profileSchema = z
+const fieldsSchema = z
   .object({
     taxYear: z.int(),
     state: z.string().refine(isStateCode, "Choose the state that you live in."),
@@ -61,7 +60,14 @@ export const profileSchema = z
     spouseWithholding: spouseWithholdingOf({ spouseFederal, spouseState, spouseLocal }),
   }));
 
-export type ProfileValues = z.input<typeof profileSchema>;
+export type ProfileValues = z.input<typeof fieldsSchema>;
+
+/** Onboarding and the profile screen share this form. A spouse's fields show, and count, on a joint return only. */
+export const profileSchema = z.preprocess(
+  (values: ProfileValues) =>
+    values.filingStatus === "MFJ" ? values : { ...values, spouseIncome: "", ...spouseWithholdingValues(null) },
+  fieldsSchema,
+);
 
 /** With no profile, the form of a new user. */
 export function profileValues(taxYear: number, profile?: Profile): ProfileValues {

@@ -50,13 +50,17 @@ export function project({ taxYear, today, months }: YearRecords, logged: Profit,
   const earned = hasLater && (isScaled || !addsLater) ? activityIn(past, taxYear, asOf) : logged.activity;
 
   const wholeYear = (sheet: Worksheet, part: keyof Activity, name: string): Figure => {
-    const paced = sheet.work(
-      name,
-      say`${formatMonthDay(asOf)} is day ${days} of the year. Stretch the same pace over a full year.`,
-      dividedBy(times(earned[part], count(DAYS_IN_YEAR, "days in a year")), days),
-    );
+    const paced =
+      earned[part].value === 0
+        ? sheet.zero(name, say`There is no profit through ${formatMonthDay(asOf)}, so there is no pace to stretch.`)
+        : sheet.work(
+            name,
+            say`${formatMonthDay(asOf)} is day ${days} of the year. Stretch the same pace over a full year.`,
+            dividedBy(times(earned[part], count(DAYS_IN_YEAR, "days in a year")), days),
+          );
     if (!addsLater) return paced;
     const later = money(logged.activity[part].value - earned[part].value, "entries dated later");
+    if (paced.value === 0) sheet.tell(say`Entries dated after today add ${later}.`);
     return sheet.work(name, say`Add the entries dated after today, just as they are.`, plus(paced, later));
   };
 

@@ -2,8 +2,8 @@ import { dayOfYear, lastDayOfYear, yearOf } from "../calendar";
 import { type Government, GOVERNMENTS } from "../records/setup";
 import type { YearRecords } from "../records/years";
 import { dividedBy, plus, times } from "../steps/arithmetic";
-import type { Calculation } from "../steps/calculation";
-import { count, type Figure, renamed } from "../steps/figure";
+import type { Calculation, Working } from "../steps/calculation";
+import { count, type Figure, money, renamed } from "../steps/figure";
 import { type Sentence, say } from "../steps/sentence";
 import { Worksheet } from "../steps/worksheet";
 import type { ExcessWithholding } from "./excess";
@@ -26,21 +26,17 @@ function progressOf({ job, today, taxYear }: YearRecords): [done: Figure, all: F
   return [count(elapsed, "days so far"), count(days, "days in the year")];
 }
 
-function creditSoFar(
-  sheet: Worksheet,
-  records: YearRecords,
-  government: Government,
-  excess: ExcessWithholding,
-): Figure {
-  if (excess.withheld.value === 0) return excess.withheld;
+function creditSoFar(records: YearRecords, government: Government, excess: ExcessWithholding): Working {
+  const sheet = new Worksheet();
+  if (excess.withheld.value === 0) return sheet.working(excess.withheld);
   sheet.section(HEADINGS[government]);
   const whole = sheet.include(excess);
   const [done, all] = progressOf(records);
-  if (whole.value === 0 || done.value === all.value) return renamed(whole, `${government} offset`);
-  return sheet.work(
-    `${government} offset`,
-    say`Count only the part that has been taken out so far.`,
-    dividedBy(times(whole, done), all),
+  const name = `${government} offset`;
+  return sheet.working(
+    whole.value === 0 || done.value === all.value
+      ? renamed(whole, name)
+      : sheet.work(name, say`Count only the part that has been taken out so far.`, dividedBy(times(whole, done), all)),
   );
 }
 
@@ -58,13 +54,16 @@ function shortfallNote(government: Government, { withheld, shortfall }: ExcessWi
 
 export function w2Offset(records: YearRecords, excess: Record<Government, ExcessWithholding>): W2Offset {
   const sheet = new Worksheet();
-  const federal = creditSoFar(sheet, records, "federal", excess.federal);
-  const state = creditSoFar(sheet, records, "state", excess.state);
-  const local = creditSoFar(sheet, records, "local", excess.local);
+  const creditFrom = (government: Government): Working => creditSoFar(records, government, excess[government]);
+  const [federal, state, local] = [creditFrom("federal"), creditFrom("state"), creditFrom("local")];
 
-  if ([federal, state, local].filter(({ value }) => value > 0).length > 1) sheet.section("In all");
+  // Those with nothing extra come first, so that the steps end on the result.
+  const credits = [federal, state, local].filter(({ result }) => result.value > 0);
+  for (const working of [federal, state, local]) if (!credits.includes(working)) sheet.include(working);
+  const amounts = credits.map((working) => sheet.include(working));
+  if (amounts.length > 1) sheet.section("In all");
   const total = GOVERNMENTS.some((government) => excess[government].withheld.value > 0)
-    ? sheet.work("W-2 offset", say`Add them up.`, plus(federal, state, local))
+    ? sheet.work("W-2 offset", say`Add them up.`, plus(money(0, "W-2 offset"), ...amounts))
     : sheet.zero(
         "W-2 offset",
         records.job
@@ -77,5 +76,8 @@ export function w2Offset(records: YearRecords, excess: Record<Government, Excess
     source: `Form 1040, line 25a, and the withholding line of your state return, tax year ${records.taxYear}`,
     notes: GOVERNMENTS.flatMap((government) => shortfallNote(government, excess[government])),
   });
-  return { ...calculation, byGovernment: { federal: federal.value, state: state.value, local: local.value } };
+  return {
+    ...calculation,
+    byGovernment: { federal: federal.result.value, state: state.result.value, local: local.result.value },
+  };
 }

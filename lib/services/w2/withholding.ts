@@ -8,10 +8,13 @@ import type { Worksheet } from "../steps/worksheet";
 import { paychecksOf } from "./paychecks";
 
 /** Pay to date gives the truer share, since it also holds for a job that began after January. */
-function perPaycheck(job: W2Job, toDate: Figure): Term {
+function stillToCome(job: W2Job, toDate: Figure, left: Figure): Term {
   return job.payToDate
-    ? dividedBy(times(toDate, money(job.payPerPeriod, "pay per check")), money(job.payToDate, "pay to date"))
-    : dividedBy(toDate, count(paychecksOf(job).soFar, "paychecks so far"));
+    ? dividedBy(
+        times(times(toDate, money(job.payPerPeriod, "pay per check")), left),
+        money(job.payToDate, "pay to date"),
+      )
+    : times(dividedBy(toDate, count(paychecksOf(job).soFar, "paychecks so far")), left);
 }
 
 function ownWithholding(sheet: Worksheet, job: W2Job, toDate: Figure): Figure {
@@ -19,12 +22,12 @@ function ownWithholding(sheet: Worksheet, job: W2Job, toDate: Figure): Figure {
   sheet.tell(say`Your ${formatMonthDay(job.asOf)} pay stub shows ${toDate} of withholding so far.`);
   const left = count(paychecksOf(job).left, "paychecks left");
   if (left.value === 0) return toDate;
-  const each = sheet.work("per paycheck", say`Find how much comes out of one paycheck.`, perPaycheck(job, toDate));
-  return sheet.work(
-    "year's withholding",
-    say`Add the same for each paycheck still to come.`,
-    plus(toDate, times(each, left)),
+  const toCome = sheet.work(
+    "still to come",
+    say`Expect the same from each paycheck that is left.`,
+    stillToCome(job, toDate, left),
   );
+  return sheet.work("year's withholding", say`Add the two for the whole year.`, plus(toDate, toCome));
 }
 
 /** The household's withholding for the whole year, from the given lines of the pay stub. */
