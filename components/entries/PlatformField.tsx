@@ -7,7 +7,7 @@ import { useSnapshot } from "@/lib/hooks/useCurrent";
 import { type EntryValues, NEW_PLATFORM, NO_PLATFORM, platformChoice } from "@/lib/services/input/entry";
 import { isSameName } from "@/lib/services/input/fields";
 
-const COMMON_PLATFORMS = ["Uber", "Lyft", "DoorDash", "Uber Eats", "Instacart", "Amazon Flex", "Grubhub", "Spark"];
+const COMMON_PLATFORMS = ["Uber", "Lyft", "DoorDash", "Uber Eats", "Instacart", "Amazon Flex", "Grubhub"];
 
 /** The user's own platforms, then a way to add a common one or any other. */
 export function PlatformField({ form }: { form: Form<EntryValues> }): ReactNode {

@@ -1,19 +1,23 @@
 import type { ReactNode } from "react";
 
+import { Button } from "@/components/ui/Button";
 import { RuledCard } from "@/components/ui/Card";
 import { Hero } from "@/components/ui/Hero";
 import { Section, TwoColumns } from "@/components/ui/Layout";
 import { Screen } from "@/components/ui/Screen";
 import { useEstimate } from "@/lib/hooks/useCurrent";
+import { useShareEstimate } from "@/lib/hooks/useShareEstimate";
 import { printFigure } from "@/lib/services/steps/print";
 
 import { CalculationRow } from "./CalculationRow";
+import { LeftOut, Warnings } from "./Caveats";
 import { Deductions } from "./Deductions";
 import { DollarSplit } from "./DollarSplit";
 import { NotAdvice } from "./NotAdvice";
 
 export function EstimateScreen(): ReactNode {
   const estimate = useEstimate();
+  const share = useShareEstimate();
   const { lines, records, household } = estimate;
   return (
     <Screen title={`Your ${records.taxYear} estimate`} wide>
@@ -45,6 +49,7 @@ export function EstimateScreen(): ReactNode {
                 <CalculationRow calculation={lines.payments} subtracted />
                 <CalculationRow calculation={lines.setAside} total />
               </RuledCard>
+              <Warnings estimate={estimate} />
             </Section>
           </>
         }
@@ -58,6 +63,8 @@ export function EstimateScreen(): ReactNode {
               </RuledCard>
             </Section>
             <Deductions basis={estimate} />
+            <LeftOut estimate={estimate} />
+            <Button look="secondary" icon="share-outline" label="Share the whole calculation" onPress={share} />
             <NotAdvice />
           </>
         }

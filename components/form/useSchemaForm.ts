@@ -86,7 +86,7 @@ export function useSchemaForm<Values extends object, Parsed>({
     set: (name, value) => api.setFieldValue(name, value as never, { dontUpdateMeta: true }),
     submit,
     isSaving,
-    problem: isRefused ? "Not saved. Check the fields marked in red." : failure,
+    problem: isRefused ? "Not saved. A field above needs fixing." : failure,
     isChanged,
     close,
     isClosed: () => closed.current,

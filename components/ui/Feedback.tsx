@@ -13,7 +13,7 @@ import { Text } from "./Text";
 const TOAST_MS = 5000;
 const ERROR_TOAST_MS = 9000;
 
-/** Above the tab bar and the floating button. It takes no touches, so it is never in the way of the next entry. */
+/** Above the tab bar and beside the floating button. It takes no touches, so it never holds up the next entry. */
 function ToastBar({ toast }: { toast: Toast }): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -25,10 +25,12 @@ function ToastBar({ toast }: { toast: Toast }): ReactNode {
   }, [toast]);
 
   return (
-    <View role={toast.isError ? "alert" : "status"} style={[styles.toastArea, { bottom: bottom + 144 }]}>
+    <View role={toast.isError ? "alert" : "status"} style={[styles.toastArea, { bottom: bottom + 76 }]}>
       <View style={styles.toast}>
         <Icon name={toast.isError ? "alert-circle" : "checkmark-circle"} color="gold" />
-        <Text color="onNavy">{toast.message}</Text>
+        <Text variant="small" color="onNavy">
+          {toast.message}
+        </Text>
       </View>
     </View>
   );
@@ -47,14 +49,14 @@ export function Feedback({ children }: { children: ReactNode }): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  toastArea: { position: "absolute", left: GUTTER, right: GUTTER, alignItems: "center", pointerEvents: "none" },
+  toastArea: { position: "absolute", left: GUTTER, right: 80, alignItems: "center", pointerEvents: "none" },
   toast: {
     flexDirection: "row",
     alignItems: "center",
     gap: 10,
     width: "100%",
     maxWidth: 480,
-    padding: 14,
+    padding: 12,
     backgroundColor: colors.navy,
     borderWidth: 1,
     borderColor: colors.gold,

@@ -31,6 +31,7 @@ export const TEXT_VARIANTS = {
   title: variant(FONTS.heavy, 19, 25, { letterSpacing: -0.3 }, 1.5),
   figure: variant(FONTS.heavy, 19, 25, { ...TABULAR, letterSpacing: -0.3 }, 1.6),
   amount: variant(FONTS.strong, 15, 22, TABULAR),
+  number: variant(FONTS.regular, 15, 22, TABULAR),
   strong: variant(FONTS.strong, 15, 22),
   body: variant(FONTS.regular, 15, 22),
   input: variant(FONTS.regular, 17, 22, TABULAR, 2),

@@ -6,7 +6,7 @@ export interface Figure {
   /** Cents for money and price, a fraction for percent. A price may hold part of a cent. */
   value: number;
   unit: "money" | "price" | "percent" | "count";
-  /** A few words, shown under the number in an equation: "net profit". */
+  /** A few words, shown beside the number in an equation: "net profit". */
   name: string;
   /** The one word that follows a count: "miles". */
   word?: string;

@@ -57,11 +57,15 @@ export function tokensOf({ operation, result }: Equation): Token[] {
   return tokens;
 }
 
-/** `$1,000.00 × 92.35% = $923.50` */
-export function printEquation(equation: Equation): string {
+export function printTokens(tokens: readonly Token[]): string {
   let text = "";
-  for (const token of tokensOf(equation)) {
+  for (const token of tokens) {
     text += typeof token !== "string" ? printFigure(token) : token === "(" || token === ")" ? token : ` ${token} `;
   }
   return text;
+}
+
+/** `$1,000.00 × 92.35% = $923.50` */
+export function printEquation(equation: Equation): string {
+  return printTokens(tokensOf(equation));
 }
