@@ -13,6 +13,7 @@ export default defineConfig({
   reporter: "list",
   use: {
     baseURL: `http://localhost:${port}`,
+    actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     locale: "en-US",
     timezoneId: "America/Chicago",

@@ -91,3 +91,23 @@ export async function expectNoAxeViolations(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   expect(violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join(" | ")}`)).toEqual([]);
 }
+
+/** Doubles the browser's text size, as a phone's largest standard setting does. */
+export const enlargeText = (page) => page.addStyleTag({ content: "html { font-size: 200% }" });
+
+/** No text or control reaches past either side of the screen. */
+export async function expectNothingCutOff(page) {
+  const cutOff = () =>
+    [...document.querySelectorAll("#root [dir], #root button, #root input")]
+      .filter((element) => {
+        const { left, right, width } = element.getBoundingClientRect();
+        return (
+          width > 0 &&
+          (left < -1 ||
+            right > innerWidth + 1 ||
+            (element.tagName !== "INPUT" && element.scrollWidth > element.clientWidth + 2 && element.clientWidth > 0))
+        );
+      })
+      .map((element) => element.textContent.slice(0, 60));
+  await expect.poll(() => page.evaluate(cutOff)).toEqual([]);
+}
