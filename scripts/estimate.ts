@@ -18,7 +18,7 @@ for (const file of positionals) {
   try {
     const books = booksOf(readBackup(readFileSync(file)).records);
     const estimate = estimateYear(books, Number(values.year ?? books.setup.activeTaxYear), today);
-    console.log(values.json ? JSON.stringify(estimateJson(estimate)) : estimateText(estimate));
+    console.log(values.json ? JSON.stringify(estimateJson(estimate, books)) : estimateText(estimate));
   } catch (error) {
     console.error(`${file}: ${(error as Error).message}`);
     process.exitCode = 1;

@@ -1,4 +1,7 @@
 import type { Day } from "../calendar";
+import { catchUpLine } from "../payments/catch-up";
+import { withEarlierIncomeNote } from "../payments/earlier-income";
+import { type Installment, installmentsOf } from "../payments/installments";
 import type { Books } from "../records/books";
 import { yearRecords } from "../records/years";
 import { type Calculation, cite } from "../steps/calculation";
@@ -24,6 +27,7 @@ export const LINE_IDS = [
   "setAside",
   "yoursToSpend",
   "projectedTax",
+  "catchUp",
 ] as const;
 
 export type LineId = (typeof LINE_IDS)[number];
@@ -31,6 +35,7 @@ export type LineId = (typeof LINE_IDS)[number];
 export interface Estimate extends Basis {
   lines: Record<LineId, Calculation> & Credits;
   savingsRate: Calculation;
+  installments: Installment[];
 }
 
 /** One tax year's estimate as of `today`. The books must hold a profile, and the year must be 2025 or later. */
@@ -41,12 +46,14 @@ export function estimateYear(books: Books, taxYear: number, today: Day): Estimat
   const { seTax, additionalMedicare, federal, state, local } = taxes;
 
   const credits = { w2Offset: w2Offset(records, household.excess), payments: paymentsMade(records) };
-  const setAside = setAsideLine(records, taxes, credits);
-  const projectedTax = projectedTaxLine(basis);
+  const setAside = withEarlierIncomeNote(records, setAsideLine(records, taxes, credits));
+  const projectedTax = withEarlierIncomeNote(records, projectedTaxLine(basis));
+  const installments = installmentsOf(records, basis);
   const yoursToSpend = yoursToSpendLine(taxYear, {
     profit: cite(netProfit),
     payments: cite(credits.payments),
     setAside: cite(setAside),
+    installments,
   });
 
   return {
@@ -63,9 +70,11 @@ export function estimateYear(books: Books, taxYear: number, today: Day): Estimat
       local,
       ...credits,
       setAside,
-      yoursToSpend,
+      yoursToSpend: withEarlierIncomeNote(records, yoursToSpend),
       projectedTax,
+      catchUp: catchUpLine(records, installments),
     },
     savingsRate: savingsRateLine(basis, projectedTax),
+    installments,
   };
 }

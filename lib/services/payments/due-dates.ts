@@ -1,13 +1,10 @@
 // Estimated-tax due dates: 26 U.S.C. 6654(c)(2), moved off weekends and District of Columbia holidays by 26 U.S.C. 7503.
+import { FEDERAL_SCHEDULE, type ScheduledPayment } from "@/data/payment-rules";
+
 import { addDays, type Day, dayOfMonth, formatMonthDay, monthNumberOf, weekdayName, weekdayOf } from "../calendar";
 import type { Quarter } from "../records/setup";
 
 export const QUARTERS: readonly Quarter[] = [1, 2, 3, 4];
-
-/** A day of any year, as `MM-DD`. */
-export type MonthDay = string;
-
-export const FEDERAL_DATES: readonly MonthDay[] = ["04-15", "06-15", "09-15", "01-15"];
 
 export interface DueDate {
   dueOn: Day;
@@ -30,7 +27,7 @@ function holidayOn(day: Day): string | null {
 const isWeekend = (day: Day): boolean => [SATURDAY, SUNDAY].includes(weekdayOf(day));
 
 /** The usual day or, when offices are closed on it, the next business day. */
-export function businessDayFrom(usual: Day): DueDate {
+function businessDayFrom(usual: Day): DueDate {
   const reasons = isWeekend(usual) ? [`${formatMonthDay(usual)} is a ${weekdayName(usual)}`] : [];
   let dueOn = usual;
   for (; isWeekend(dueOn) || holidayOn(dueOn); dueOn = addDays(dueOn, 1)) {
@@ -40,11 +37,14 @@ export function businessDayFrom(usual: Day): DueDate {
 }
 
 /** The fourth payment for a tax year falls in the year after it. */
-export function dueDate(taxYear: number, quarter: Quarter, usual: MonthDay): DueDate {
-  return businessDayFrom(`${quarter === 4 ? taxYear + 1 : taxYear}-${usual}`);
+export function dueDate(
+  taxYear: number,
+  { quarter, usualDay }: Pick<ScheduledPayment, "quarter" | "usualDay">,
+): DueDate {
+  return businessDayFrom(`${quarter === 4 ? taxYear + 1 : taxYear}-${usualDay}`);
 }
 
 /** The four federal dates of any tax year, in order. */
 export function federalDueDates(taxYear: number): DueDate[] {
-  return QUARTERS.map((quarter) => dueDate(taxYear, quarter, FEDERAL_DATES[quarter - 1]!));
+  return FEDERAL_SCHEDULE.map((payment) => dueDate(taxYear, payment));
 }
