@@ -1,3 +1,5 @@
+const { join } = require("node:path");
+
 const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
@@ -7,5 +9,16 @@ config.resolver.assetExts.push("wasm");
 
 // `name.metro.ts` replaces `name.ts` in the app's bundles, while scripts and tests keep the plain file.
 config.resolver.sourceExts.unshift("metro.ts");
+
+// The test store takes the real one's place only in development and in exports for the browser tests. Choosing by
+// resolution keeps it out of every other bundle: Metro caches transformed files between exports, but not this choice.
+const REAL_STORE = join(__dirname, "lib/device/billing/store.ts");
+const TEST_STORE = join(__dirname, "lib/device/billing/test-store.ts");
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  const resolved = context.resolveRequest(context, name, platform);
+  const usesTestStore = context.dev || process.env.EXPO_PUBLIC_TEST_STORE === "1";
+  return usesTestStore && resolved.filePath === REAL_STORE ? { ...resolved, filePath: TEST_STORE } : resolved;
+};
 
 module.exports = config;

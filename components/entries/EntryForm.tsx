@@ -10,6 +10,7 @@ import { Choices } from "@/components/ui/Choices";
 import { goBack } from "@/components/ui/Screen";
 import { useSnapshot, useToday } from "@/lib/hooks/useCurrent";
 import { useDeleteEntry, useSaveEntry } from "@/lib/hooks/useEntryActions";
+import { usePremium } from "@/lib/hooks/usePremium";
 import { yearOf } from "@/lib/services/calendar";
 import { editedEntryValues, entrySchema, type EntryValues, newEntryValues } from "@/lib/services/input/entry";
 import type { Entry } from "@/lib/services/records/entries";
@@ -30,9 +31,9 @@ function tripLogFor(isPremium: boolean, original: Entry | undefined): TripLog {
 
 /** Logs a new entry, or edits `original`. */
 export function EntryForm({ original }: { original?: Entry }): ReactNode {
-  const { setup, device } = useSnapshot();
+  const { setup } = useSnapshot();
   const today = useToday();
-  const isPremium = device.entitlement.active;
+  const { isPremium } = usePremium();
   const saveEntry = useSaveEntry();
   const deleteEntry = useDeleteEntry();
 

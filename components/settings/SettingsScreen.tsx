@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 import type { ReactNode } from "react";
 
 import { NotAdvice } from "@/components/estimate/NotAdvice";
+import { SubscriptionSection } from "@/components/premium/SubscriptionSection";
 import { RuledCard } from "@/components/ui/Card";
 import { Choices, type Option } from "@/components/ui/Choices";
 import { Section } from "@/components/ui/Layout";
@@ -34,6 +35,8 @@ export function SettingsScreen(): ReactNode {
           onChange={(chosen) => usePreferences.setState({ theme: chosen })}
         />
       </Section>
+
+      <SubscriptionSection />
 
       <Section label="About">
         <NotAdvice />
