@@ -1,24 +1,55 @@
 // Prints the estimate for each backup file, with the app's own reader and engine.
 import { readFileSync } from "node:fs";
 import { parseArgs } from "node:util";
+import { z } from "zod";
 
+import { FIRST_TAX_YEAR } from "@/data/tables";
 import { readBackup } from "@/lib/db/backup/read";
 import { localDayOf } from "@/lib/services/calendar";
 import { estimateYear } from "@/lib/services/estimate/estimate";
-import { estimateJson, estimateText } from "@/lib/services/estimate/report";
+import { estimateText } from "@/lib/services/estimate/estimate-text";
+import { estimateJson } from "@/lib/services/estimate/report";
 import { booksOf } from "@/lib/services/records/books";
 
-const { values, positionals } = parseArgs({
-  options: { today: { type: "string" }, year: { type: "string" }, json: { type: "boolean" } },
-  allowPositionals: true,
-});
-const today = values.today ?? localDayOf(new Date());
+const USAGE = "Usage: npm run -s estimate -- [--today YYYY-MM-DD] [--year YYYY] [--json] FILE...";
 
-for (const file of positionals) {
+const argumentsSchema = z.object({
+  today: z.iso.date("--today must be a real date, written YYYY-MM-DD.").default(() => localDayOf(new Date())),
+  year: z
+    .string()
+    .regex(/^\d{4}$/, "--year must be four digits.")
+    .transform(Number)
+    .refine((year) => year >= FIRST_TAX_YEAR, `--year must be ${FIRST_TAX_YEAR} or later.`)
+    .optional(),
+  json: z.boolean().default(false),
+  files: z.array(z.string()).min(1, "Name at least one backup file."),
+});
+
+type Arguments = z.infer<typeof argumentsSchema>;
+
+function readArguments(): Arguments {
   try {
-    const books = booksOf(readBackup(readFileSync(file)).records);
-    const estimate = estimateYear(books, Number(values.year ?? books.setup.activeTaxYear), today);
-    console.log(values.json ? JSON.stringify(estimateJson(estimate, books)) : estimateText(estimate));
+    const { values, positionals } = parseArgs({
+      options: { today: { type: "string" }, year: { type: "string" }, json: { type: "boolean" } },
+      allowPositionals: true,
+    });
+    return argumentsSchema.parse({ ...values, files: positionals });
+  } catch (error) {
+    console.error(`${error instanceof z.ZodError ? error.issues[0]!.message : (error as Error).message}\n${USAGE}`);
+    process.exit(2);
+  }
+}
+
+function report(file: string, { today, year, json }: Arguments): string {
+  const books = booksOf(readBackup(readFileSync(file)).records);
+  const estimate = estimateYear(books, year ?? books.setup.activeTaxYear, today);
+  return json ? JSON.stringify(estimateJson(estimate, books)) : estimateText(estimate);
+}
+
+const options = readArguments();
+for (const file of options.files) {
+  try {
+    console.log(report(file, options));
   } catch (error) {
     console.error(`${file}: ${(error as Error).message}`);
     process.exitCode = 1;

@@ -1,5 +1,6 @@
 import { formatDay } from "../calendar";
 import { NOT_TAX_ADVICE } from "../not-advice";
+import { installmentsText } from "../payments/report";
 import type { Calculation } from "../steps/calculation";
 import { calculationText } from "../steps/plain";
 import { reachableFrom } from "../steps/reachable";
@@ -29,6 +30,7 @@ export function estimateText(estimate: Estimate): string {
       "The estimate",
       LINE_IDS.map((line) => lineWithNotes(estimate, line)),
     ),
+    installmentsText(estimate.installments),
     ...section("Figures used above", supporting),
     ...section("Taxes on the projected profit", projected),
     "WHAT IT LEAVES OUT",
