@@ -40,7 +40,7 @@ export function federalReturn(filer: Filer, gig: GigIncome): FederalReturn {
   );
   const allowance = say`The standard deduction makes ${standard} tax-free for ${FILER_PHRASES[status]}.`;
   const income = sheet.workOrZero(
-    filer.profile.claimQbi && gig.profit.value > 0 ? "income so far" : "taxable income",
+    filer.profile.claimQbi && gig.profit.value > 0 ? "income left" : "taxable income",
     tips.value > 0 ? say`${allowance} Take it and your tips off.` : say`${allowance} Take it off.`,
     minus(agi, standard, tips),
     tips.value > 0
@@ -86,7 +86,7 @@ export function federalReturn(filer: Filer, gig: GigIncome): FederalReturn {
 export function federalGigTax(filer: Filer, withGig: FederalReturn, withoutGig: FederalReturn): Calculation {
   const sheet = new Worksheet();
   const { profit } = withGig.gig;
-  const tax = profit.value > 0 ? gigShare(sheet, withGig, withoutGig) : noProfitNoTax(sheet, profit);
+  const tax = profit.value > 0 ? gigShare(sheet, withGig, withoutGig, withoutGig.agi) : noProfitNoTax(sheet, profit);
   return sheet.finish(tax, "federal tax", {
     title: "Federal income tax",
     summary:

@@ -40,7 +40,7 @@ export function qbiDeduction(sheet: Worksheet, filer: Filer, inputs: QbiInputs):
 
   const qbi = sheet.workOrZero(
     "QBI",
-    say`Your QBI is your profit, less the business deductions above.`,
+    say`Your QBI is your profit, less half of your self-employment tax and any tips that you deduct.`,
     minus(profit, halfSeTax, tipsDeduction),
     say`The deductions above use up your profit, so there is no QBI to deduct.`,
   );
@@ -54,7 +54,7 @@ export function qbiDeduction(sheet: Worksheet, filer: Filer, inputs: QbiInputs):
   const cap = times(income, rate);
   const deduction =
     cap.value < kept.value
-      ? sheet.work(NAME, say`But it cannot be more than ${rate} of your income so far.`, cap)
+      ? sheet.work(NAME, say`But it cannot be more than ${rate} of the income left after your other deductions.`, cap)
       : kept;
 
   if (!rule.minimum) return deduction;

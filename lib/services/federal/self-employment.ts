@@ -71,7 +71,7 @@ export function selfEmploymentTax(filer: Filer, profit: Figure): SelfEmploymentT
   const share = percent(rule.earningsShare, "share that counts");
   const earnings = sheet.work(
     "net earnings",
-    say`Only ${share} of your profit counts for this tax.`,
+    say`Only ${share} of your profit counts for this tax. That part is called net earnings.`,
     times(profit, share),
   );
 

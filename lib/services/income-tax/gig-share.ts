@@ -26,12 +26,14 @@ function withWagesMarked(steps: readonly Step[], fromWages: Figure): Step[] {
   );
 }
 
-/** The tax that gig profit adds: the tax with it, less the tax without it, and never below $0. */
-export function gigShare(sheet: Worksheet, withGig: Working, withoutGig: TaxReturn): Figure {
+/** The tax that gig profit adds to that on `otherIncome`: the tax with it, less the tax without it, never below $0. */
+export function gigShare(sheet: Worksheet, withGig: Working, withoutGig: TaxReturn, otherIncome: Figure): Figure {
   const steps = withWagesMarked(withGig.steps, withoutGig.taxableIncome);
   if (withoutGig.result.value === 0) {
     const tax = sheet.include({ ...withGig, steps });
-    if (tax.value > 0) sheet.tell(say`Without gig profit this tax would be $0, so all of it comes from gig work.`);
+    if (tax.value > 0 && otherIncome.value > 0) {
+      sheet.tell(say`Wages alone would owe none of this tax, so all of it comes from gig work.`);
+    }
     return tax;
   }
 

@@ -21,7 +21,10 @@ export function onStateReturn(
   const sheet = new Worksheet();
   const onWages = sheet.finish(taxOn(sheet, stateOnWages), "local tax on wages", aboutWholeTax(title, false, source));
   const withoutGig = { ...onWages, taxableIncome: stateOnWages.taxableIncome };
-  return { onWages, gigPart: (lineSheet, withGig) => gigShare(lineSheet, worked(withGig), withoutGig) };
+  return {
+    onWages,
+    gigPart: (lineSheet, withGig) => gigShare(lineSheet, worked(withGig), withoutGig, stateOnWages.federal.agi),
+  };
 }
 
 /** Brings in the state's taxable income, which the local tax shares. */

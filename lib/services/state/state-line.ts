@@ -51,7 +51,9 @@ export function stateGigTax(
 ): Calculation {
   const sheet = new Worksheet();
   const state = stateName(filer.profile.state);
-  const tax = withGig ? gigShare(sheet, withGig, withoutGig) : noProfitNoTax(sheet, federal.gig.profit);
+  const tax = withGig
+    ? gigShare(sheet, withGig, withoutGig, withoutGig.federal.agi)
+    : noProfitNoTax(sheet, federal.gig.profit);
   return sheet.finish(tax, nameFor(filer), {
     title: titleFor(filer),
     summary:

@@ -27,7 +27,11 @@ export const GLOSSARY: readonly GlossaryEntry[] = [
   ),
   entry("Wage base", /wage base/i, "The most pay that Social Security tax applies to in one year."),
   entry("Taxable income", /taxable income/i, "The part of your income that is left to tax after deductions."),
-  entry("Net earnings", /net earnings/i, "The 92.35% of your profit that Social Security and Medicare taxes apply to."),
+  entry(
+    "Net earnings",
+    /net earnings/i,
+    "Your profit less 7.65%, which stands for the untaxed share of Social Security and Medicare that a boss would pay.",
+  ),
   entry(
     "Self-employment tax",
     /self-employment tax|\bSE tax\b/i,

@@ -66,7 +66,8 @@ export class Worksheet {
 
   /** `name` is what other calculations call the result when they cite it. */
   finish({ value, unit, word }: Figure, name: string, about: About): Calculation {
-    return { ...about, result: { value, unit, word, name }, steps: this.steps };
+    const { title, summary, source, notes, entries } = about;
+    return { title, summary, source, notes, entries, result: { value, unit, word, name }, steps: this.steps };
   }
 
   private record(text: Sentence, term: Term, result: Figure, gauge?: Gauge): Figure {

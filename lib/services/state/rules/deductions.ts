@@ -45,7 +45,7 @@ export function takeDeductions(sheet: Worksheet, facts: ReturnFacts): TaxableFac
     const amount = sheet.include(deduction);
     const covered = left === income ? say`all ${left} of ${whose} income` : say`the ${left} that is left`;
     left = sheet.workOrZero(
-      deduction === last ? "taxable income" : "income so far",
+      deduction === last ? "taxable income" : "income left",
       deduction === last ? say`${why} Take it off to get ${whose} taxable income.` : say`${why} Take it off.`,
       minus(left, amount),
       say`${why} That covers ${covered}, so none is taxed.`,
