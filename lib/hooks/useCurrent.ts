@@ -1,8 +1,7 @@
-import { useMemo } from "react";
-
 import type { Snapshot } from "@/lib/db/contract";
 import type { Day } from "@/lib/services/calendar";
-import { type Estimate, estimateYear } from "@/lib/services/estimate/estimate";
+import { cachedEstimate } from "@/lib/services/estimate/cached";
+import type { Estimate } from "@/lib/services/estimate/estimate";
 import { useCurrent } from "@/lib/store/current";
 
 /** The phone's local day, kept up to date on resume and at midnight. */
@@ -22,11 +21,5 @@ export function useIsOnboarded(): boolean {
 /** The estimate for the active year, or for `taxYear`. For screens behind onboarding. */
 export function useEstimate(taxYear?: number): Estimate {
   const { snapshot, estimate, today } = useCurrent();
-  return useMemo(
-    () =>
-      taxYear === undefined || taxYear === estimate!.records.taxYear
-        ? estimate!
-        : estimateYear(snapshot!, taxYear, today),
-    [snapshot, estimate, today, taxYear],
-  );
+  return taxYear === undefined ? estimate! : cachedEstimate(snapshot!, taxYear, today);
 }

@@ -1,4 +1,6 @@
+import { FIRST_TAX_YEAR } from "@/data/tables";
 import type { Change } from "@/lib/db/contract";
+import { cachedEstimate } from "@/lib/services/estimate/cached";
 import { describeMovement } from "@/lib/services/estimate/movement";
 import { useCurrent } from "@/lib/store/current";
 import { toast } from "@/lib/store/feedback";
@@ -9,8 +11,12 @@ import { useCommit } from "./useDatabase";
 export function useReportedCommit(): (change: Change, done: string, taxYear: number) => Promise<void> {
   const commit = useCommit();
   return async (change, done, taxYear) => {
-    const { snapshot: before, today } = useCurrent.getState();
-    const after = await commit(change);
-    toast(`${done}. ${describeMovement(before!, after, taxYear, today)}`);
+    const { snapshot, today } = useCurrent.getState();
+    const before = taxYear >= FIRST_TAX_YEAR && cachedEstimate(snapshot!, taxYear, today);
+    const stored = await commit(change);
+    const effect = before
+      ? describeMovement(before, cachedEstimate(stored, taxYear, today))
+      : `Years before ${FIRST_TAX_YEAR} are kept, but not estimated.`;
+    toast(`${done}. ${effect}`);
   };
 }

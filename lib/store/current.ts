@@ -2,7 +2,8 @@ import { create } from "zustand";
 
 import type { Snapshot } from "@/lib/db/contract";
 import { type Day, localDayOf } from "@/lib/services/calendar";
-import { type Estimate, estimateYear } from "@/lib/services/estimate/estimate";
+import { cachedEstimate } from "@/lib/services/estimate/cached";
+import type { Estimate } from "@/lib/services/estimate/estimate";
 
 interface Current {
   today: Day;
@@ -17,7 +18,9 @@ export const useCurrent = create<Current>(() => ({ today: localDayOf(new Date())
 /** Sets the data and its estimate together, so that no screen shows one without the other. */
 export function publish(snapshot: Snapshot | null): void {
   const today = localDayOf(new Date());
-  const estimate = snapshot?.setup.profiles.length ? estimateYear(snapshot, snapshot.setup.activeTaxYear, today) : null;
+  const estimate = snapshot?.setup.profiles.length
+    ? cachedEstimate(snapshot, snapshot.setup.activeTaxYear, today)
+    : null;
   useCurrent.setState({ today, snapshot, estimate });
 }
 

@@ -7,7 +7,7 @@ const opened = new Map<string, Calculation>();
 let lastKey = 0;
 
 // Each was worked out from the data of its moment, so none may outlive a change.
-useCurrent.subscribe(() => opened.clear());
+useCurrent.subscribe((now, before) => now.estimate !== before.estimate && opened.clear());
 
 export function holdCalculation(calculation: Calculation): string {
   const key = `${++lastKey}`;

@@ -2,6 +2,7 @@ import { booksOf } from "@/lib/services/records/books";
 import { printSentence } from "@/lib/services/steps/print";
 import { amountsOf, makeEstimate, makeRecords } from "@/test-support/records";
 
+import { cachedEstimate } from "../cached";
 import { provisionalNotice } from "../caveats";
 import { estimateText } from "../estimate-text";
 import { lineWithNotes } from "../line-notes";
@@ -37,7 +38,11 @@ test("a switch's saving is the same whether it is on or off", () => {
 });
 
 test("one government's credit is not allowed to hide what another is owed", () => {
-  const overpaid = { profile: { state: "PA" }, earnings: earned(10_000), payments: [["2026-08-02", 5000, 3]] };
+  const overpaid = {
+    profile: { state: "PA", earlierIncomeAnswered: true },
+    earnings: earned(10_000),
+    payments: [["2026-08-02", 5000, 3]],
+  };
   expect(notesOn("setAside", overpaid)).toEqual([
     expect.stringMatching(/ahead on federal tax, but that cannot pay your state tax. Keep \$307 for it/),
   ]);
@@ -54,10 +59,18 @@ test("provisional lines are named only when there are some", () => {
 });
 
 test("a save says how far the set-aside moved", () => {
-  const [none, some] = [[], earned(1000)].map((earnings) => booksOf(makeRecords({ earnings })));
-  expect(describeMovement(none, some, 2026, "2026-09-01")).toBe("Your 2026 set-aside went up $141.30, to $141.30.");
-  expect(describeMovement(some, none, 2026, "2026-09-01")).toBe("Your 2026 set-aside went down $141.30, to $0.00.");
-  expect(describeMovement(some, some, 2024, "2026-09-01")).toMatch(/kept, but not estimated/);
+  const [none, some] = [[], earned(1000)].map((earnings) => makeEstimate({ earnings }));
+  expect(describeMovement(none, some)).toBe("Your 2026 set-aside went up $141.30, to $141.30.");
+  expect(describeMovement(some, none)).toBe("Your 2026 set-aside went down $141.30, to $0.00.");
+  expect(describeMovement(some, some)).toBe("Your 2026 set-aside stays at $141.30.");
+});
+
+test("an estimate is reused until the records or the day change", () => {
+  const books = booksOf(makeRecords({ earnings: earned(1000) }));
+  const first = cachedEstimate(books, 2026, "2026-09-01");
+  expect(cachedEstimate({ ...books }, 2026, "2026-09-01")).toBe(first);
+  expect(cachedEstimate({ ...books, months: [] }, 2026, "2026-09-01").lines.gross.result.value).toBe(0);
+  expect(cachedEstimate(books, 2026, "2026-09-02").records.today).toBe("2026-09-02");
 });
 
 test("the text for a preparer holds the lines, the figures they use, and the caveats", () => {
