@@ -19,5 +19,5 @@ export default defineConfig({
     timezoneId: "America/Chicago",
     launchOptions: { executablePath: findChromium() },
   },
-  webServer: { command: `npx sirv dist-e2e --single --dev --quiet --port ${port}`, port },
+  webServer: { command: `npx sirv dist-e2e --dev --quiet --port ${port}`, port },
 });

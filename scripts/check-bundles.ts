@@ -1,5 +1,4 @@
-// Checks a production export for the test store, and prints each bundle's size:
-//   npx expo export --platform all --no-bytecode --output-dir dist-all && npx tsx scripts/check-bundles.ts dist-all
+// Checks a production export for the test store, and prints each bundle's size.
 import { existsSync, readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { gzipSync } from "node:zlib";
