@@ -13,6 +13,7 @@ import { useDeleteEntry, useSaveEntry } from "@/lib/hooks/useEntryActions";
 import { usePremium } from "@/lib/hooks/usePremium";
 import { yearOf } from "@/lib/services/calendar";
 import { editedEntryValues, entrySchema, type EntryValues, newEntryValues } from "@/lib/services/input/entry";
+import { loggablePlatforms } from "@/lib/services/records/monthly-totals";
 import type { Entry } from "@/lib/services/records/entries";
 import { hasProfile } from "@/lib/services/records/years";
 
@@ -39,7 +40,9 @@ export function EntryForm({ original }: { original?: Entry }): ReactNode {
 
   const form: Form<EntryValues> = useSchemaForm({
     schema: entrySchema({ activeTaxYear: setup.activeTaxYear, needsTripLog: isPremium, original }),
-    initial: original ? editedEntryValues(original) : newEntryValues("earning", today, setup.platforms),
+    initial: original
+      ? editedEntryValues(original)
+      : newEntryValues("earning", today, loggablePlatforms(setup.platforms)),
     onSave: async (input) => {
       const year = yearOf(input.entry.date);
       const startsYear = year > setup.activeTaxYear && input.entry.date !== original?.date && !hasProfile(setup, year);

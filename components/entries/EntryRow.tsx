@@ -3,12 +3,15 @@ import { memo, type ReactNode, useRef } from "react";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
+import { openTotals } from "@/components/payments/links";
 import { Icon } from "@/components/ui/Icon";
 import { Column, Row } from "@/components/ui/Layout";
 import { IconSquare } from "@/components/ui/MenuRow";
 import { Tap } from "@/components/ui/Tap";
 import { Text } from "@/components/ui/Text";
+import { FIRST_TAX_YEAR } from "@/data/tables";
 import { useDeleteEntry } from "@/lib/hooks/useEntryActions";
+import { yearOf } from "@/lib/services/calendar";
 import type { Entry } from "@/lib/services/records/entries";
 import type { Setup } from "@/lib/services/records/setup";
 import { themedStyles } from "@/lib/theme/theme";
@@ -25,8 +28,9 @@ export const EntryRow = memo(function EntryRow({ entry, setup }: { entry: Entry;
   const { title, detail, value, whole } = describeEntry(entry, setup);
 
   const edit = (): void => {
-    if (!isSwiped.current)
-      router.push({ pathname: "/edit-entry", params: { kind: entry.kind, id: entry.id, date: entry.date } });
+    if (isSwiped.current) return;
+    if (entry.isMonthlyTotal && yearOf(entry.date) >= FIRST_TAX_YEAR) openTotals(yearOf(entry.date));
+    else router.push({ pathname: "/edit-entry", params: { kind: entry.kind, id: entry.id, date: entry.date } });
   };
   const askToDelete = async (): Promise<void> => {
     await deleteEntry(entry, whole);

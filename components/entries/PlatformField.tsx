@@ -6,12 +6,13 @@ import { Choices } from "@/components/ui/Choices";
 import { useSnapshot } from "@/lib/hooks/useCurrent";
 import { type EntryValues, NEW_PLATFORM, NO_PLATFORM, platformChoice } from "@/lib/services/input/entry";
 import { isSameName } from "@/lib/services/input/fields";
+import { loggablePlatforms } from "@/lib/services/records/monthly-totals";
 
 const COMMON_PLATFORMS = ["Uber", "Lyft", "DoorDash", "Uber Eats", "Instacart", "Amazon Flex", "Grubhub"];
 
 /** The user's own platforms, then a way to add a common one or any other. */
 export function PlatformField({ form }: { form: Form<EntryValues> }): ReactNode {
-  const { platforms } = useSnapshot().setup;
+  const platforms = loggablePlatforms(useSnapshot().setup.platforms);
   const isEarning = form.values.kind === "earning";
   const name = isEarning ? "platform" : "costPlatform";
   const options = [

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { LogButton, openLog } from "@/components/entries/LogButton";
+import { NextPayment } from "@/components/payments/NextPayment";
 import { YearSwitch } from "@/components/profile/YearSwitch";
 import { Button } from "@/components/ui/Button";
 import { Row, Section, TwoColumns } from "@/components/ui/Layout";
@@ -37,6 +38,7 @@ export function HomeScreen(): ReactNode {
       <TwoColumns
         first={
           <>
+            <NextPayment />
             {isEmpty ? (
               <EmptyCard
                 icon="cash-outline"

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { NotAdvice } from "@/components/estimate/NotAdvice";
 import { SubscriptionSection } from "@/components/premium/SubscriptionSection";
+import { RemindersSection } from "@/components/reminders/RemindersSection";
 import { RuledCard } from "@/components/ui/Card";
 import { Choices, type Option } from "@/components/ui/Choices";
 import { Section } from "@/components/ui/Layout";
@@ -35,6 +36,8 @@ export function SettingsScreen(): ReactNode {
           onChange={(chosen) => usePreferences.setState({ theme: chosen })}
         />
       </Section>
+
+      <RemindersSection />
 
       <SubscriptionSection />
 

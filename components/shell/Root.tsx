@@ -12,6 +12,7 @@ import { LoadError } from "@/components/ui/States";
 import { queryClient } from "@/lib/hooks/query-client";
 import { useOpenDatabase } from "@/lib/hooks/useDatabase";
 import { useDayChange } from "@/lib/hooks/useDayChange";
+import { useReminderSync } from "@/lib/hooks/useReminderSync";
 import { useColors } from "@/lib/theme/theme";
 import { FONT_FILES } from "@/lib/theme/type";
 
@@ -27,6 +28,7 @@ function OpenedApp(): ReactNode {
   const database = useOpenDatabase();
   const isReady = (fontsLoaded || fontError !== null) && !database.isPending;
   useDayChange();
+  useReminderSync();
   useEffect(() => {
     if (isReady) void SplashScreen.hideAsync();
   }, [isReady]);

@@ -22,5 +22,5 @@ export function yearJson({ records, lines, installments }: Estimate): YearJson {
 
 export function estimateJson(estimate: Estimate, books: Books): EstimateJson {
   const withDefaults = { ...books, setup: { ...books.setup, reminders: DEFAULT_REMINDERS } };
-  return { ...yearJson(estimate), reminders: planReminders(withDefaults, `${estimate.records.today}T00:00`) };
+  return { ...yearJson(estimate), reminders: planReminders(withDefaults, estimate.records.today) };
 }

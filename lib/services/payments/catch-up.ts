@@ -1,5 +1,5 @@
 import { type Day, daysBetween, formatMonthDay } from "../calendar";
-import { type Cents, sum } from "../money";
+import type { Cents } from "../money";
 import { GOVERNMENTS } from "../records/setup";
 import type { YearRecords } from "../records/years";
 import { dividedBy, minus, plus } from "../steps/arithmetic";
@@ -7,7 +7,7 @@ import { type Calculation, cite } from "../steps/calculation";
 import { count, type Figure, money } from "../steps/figure";
 import { say } from "../steps/sentence";
 import { Worksheet } from "../steps/worksheet";
-import { type Deadline, deadlinesOf } from "./deadlines";
+import { deadlinesOf } from "./deadlines";
 import { withEarlierIncomeNote } from "./earlier-income";
 import type { Installment } from "./installments";
 import type { Payee } from "./payees";
@@ -78,7 +78,6 @@ export function catchUpLine(records: YearRecords, installments: readonly Install
 
 /** What it takes to be level on the next due date. */
 export interface WayToLevel {
-  next: Deadline;
   nextAmount: Calculation;
   together: Calculation;
   /** Null with under two weeks to go, when there is nothing to spread. */
@@ -93,8 +92,6 @@ export function unpaidTotal(sheet: Worksheet, name: string, installments: readon
   if (parts.length === 1) sheet.tell(say`One payment is still to make: ${parts[0]!} (${parts[0]!.name}).`);
   return sheet.work(name, say`Add up the payments still to make.`, plus(money(0, name), ...parts));
 }
-
-export const totalBehind = (standings: readonly Standing[]): Cents => sum(standings.map(({ behind }) => behind));
 
 /** Null when no later date of the year has anything left to pay. */
 export function wayToLevel(
@@ -128,7 +125,7 @@ export function wayToLevel(
   });
 
   const weeks = count(Math.floor(daysBetween(today, next.dueOn) / DAYS_IN_WEEK), "full weeks left");
-  if (weeks.value < 2) return { next, nextAmount, together, weekly: null };
+  if (weeks.value < 2) return { nextAmount, together, weekly: null };
   const third = new Worksheet();
   const each = third.work("each week", say`Spread it over the weeks until ${date}.`, dividedBy(cite(together), weeks));
   const weekly = third.finish(each, "each week", {
@@ -136,5 +133,5 @@ export function wayToLevel(
     summary: say`If you cannot pay it all now, this much a week gets you level by ${date}.`,
     source,
   });
-  return { next, nextAmount, together, weekly };
+  return { nextAmount, together, weekly };
 }

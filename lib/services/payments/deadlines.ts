@@ -1,4 +1,4 @@
-import type { Day } from "../calendar";
+import { type Day, daysBetween, formatMonthDay, weekdayName } from "../calendar";
 import { type Cents, sum } from "../money";
 import type { Quarter } from "../records/setup";
 import type { DueDate } from "./due-dates";
@@ -51,3 +51,14 @@ export function isCovered({ periodEnded, remaining, installments }: Deadline): b
 export function coverageOf({ withReturn, quarter, taxYear }: Deadline): string {
   return withReturn ? `With your ${taxYear} return` : `${periodMonths(quarter)} ${taxYear}`;
 }
+
+/** "in 9 days", "today" or "3 days ago" */
+export function timeLeft(today: Day, dueOn: Day): string {
+  const days = daysBetween(today, dueOn);
+  if (days === 0) return "today";
+  if (Math.abs(days) === 1) return days > 0 ? "tomorrow" : "yesterday";
+  return days > 0 ? `in ${days} days` : `${-days} days ago`;
+}
+
+/** "Friday, January 15" */
+export const formatDueDate = (day: Day): string => `${weekdayName(day)}, ${formatMonthDay(day)}`;

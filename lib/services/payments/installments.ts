@@ -1,7 +1,5 @@
-import { FIRST_TAX_YEAR } from "@/data/tables";
-
 import type { Day } from "../calendar";
-import { type Basis, basisOf, type Outlook, outlookAsOf } from "../estimate/basis";
+import { type Basis, type Outlook, outlookAsOf } from "../estimate/basis";
 import { type Cents, sum } from "../money";
 import type { Payment, Quarter } from "../records/setup";
 import { totalsOver } from "../records/summary";
@@ -74,16 +72,15 @@ function outlooksOf(basis: Basis): Record<Quarter, Outlook> {
   };
 }
 
-/** A year's installments, government by government in date order. Pass `basis` when it is already worked out. */
+/** A year's installments, government by government in date order. With nothing logged, it needs no `basis`. */
 export function installmentsOf(records: YearRecords, basis?: Basis): Installment[] {
-  if (records.taxYear < FIRST_TAX_YEAR || totalsOver(records.months).entries === 0) {
+  if (!basis || totalsOver(records.months).entries === 0) {
     return payeesOf(records.profile, false).flatMap((payee) => installmentsTo(payee, records));
   }
-  const year = basis ?? basisOf(records);
-  const outlooks = outlooksOf(year);
-  const seen = year.household.filer.yearEnded ? [year.outlook] : Object.values(outlooks);
+  const outlooks = outlooksOf(basis);
+  const seen = basis.household.filer.yearEnded ? [basis.outlook] : Object.values(outlooks);
   const owesLocalTax = seen.some(({ taxes }) => taxes.byGovernment.local.some(({ value }) => value > 0));
   return payeesOf(records.profile, owesLocalTax).flatMap((payee) =>
-    installmentsTo(payee, records, { basis: year, outlooks }),
+    installmentsTo(payee, records, { basis, outlooks }),
   );
 }

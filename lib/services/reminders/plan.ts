@@ -1,18 +1,15 @@
 import { addDays, type Day, yearOf } from "../calendar";
 import { type Deadline, deadlinesOf, isCovered } from "../payments/deadlines";
-import { installmentsOf } from "../payments/installments";
+import { installmentsIn } from "../payments/live-years";
 import { NOTICE_DAYS } from "../payments/status";
 import type { Books } from "../records/books";
-import { yearRecords } from "../records/years";
-import { type Occasion, reminderText } from "./wording";
-
-/** A time on the user's own clock, as `YYYY-MM-DDTHH:MM`. These compare correctly as strings. */
-export type LocalTime = string;
+import { reminderText } from "./wording";
 
 export interface Reminder {
-  /** The same for one date and occasion in every plan. */
+  /** The same in every plan. A due date has at most one reminder a day. */
   id: string;
-  at: LocalTime;
+  /** On the user's own clock, as `YYYY-MM-DDTHH:MM`. */
+  at: string;
   dueOn: Day;
   /** The year of the payment that a tap opens. */
   taxYear: number;
@@ -20,42 +17,49 @@ export interface Reminder {
   body: string;
 }
 
-export const NUDGE_DAYS = 3;
-
-const DAYS_FROM_DUE: Record<Occasion, number> = { ahead: -NOTICE_DAYS, due: 0, missed: NUDGE_DAYS };
-
-/**
- * The dates that still call for a reminder, past ones too, from last tax year through next, earliest first.
- * Tax due with a return is named only when some is known to be owed.
- */
-export function openDeadlines(books: Books, today: Day): Deadline[] {
-  if (books.setup.profiles.length === 0) return [];
-  return [-1, 0, 1]
-    .flatMap((offset) => deadlinesOf(installmentsOf(yearRecords(books, yearOf(today) + offset, today))))
-    .filter((deadline) => (deadline.withReturn ? deadline.remaining : !isCovered(deadline)))
-    .sort((a, b) => a.dueOn.localeCompare(b.dueOn) || b.taxYear - a.taxYear);
+/** A request to be reminded of a due date again `on` another day. */
+export interface Snooze {
+  dueOn: Day;
+  on: Day;
 }
 
-/** Every reminder from `now` on, earliest first. Governments and years that share a date share its reminders. */
-export function planReminders(books: Books, now: LocalTime): Reminder[] {
+export const NUDGE_DAYS = 3;
+
+/**
+ * The dates that still call for a reminder, from last tax year through next, earliest first. Those of different
+ * years that share a day are grouped. Tax due with a return counts only when some is known to be owed.
+ */
+export function openDates(books: Books, today: Day): Map<Day, Deadline[]> {
+  const years = books.setup.profiles.length > 0 ? [1, 0, -1].map((offset) => yearOf(today) + offset) : [];
+  const open = years
+    .flatMap((year) => deadlinesOf(installmentsIn(books, year, today)))
+    .filter((deadline) => (deadline.withReturn ? deadline.remaining : !isCovered(deadline)));
+  const days = [...new Set(open.map(({ dueOn }) => dueOn))].sort();
+  return new Map(days.map((day) => [day, open.filter(({ dueOn }) => dueOn === day)]));
+}
+
+/** Every reminder from the morning of `today` on, earliest first. */
+export function planReminders(books: Books, today: Day, snoozes: readonly Snooze[] = []): Reminder[] {
   const { enabled, time, showAmounts, nudgeAfterMissed } = books.setup.reminders;
   if (!enabled) return [];
-  const today = now.slice(0, 10);
-  const open = openDeadlines(books, today);
 
-  return [...new Set(open.map(({ dueOn }) => dueOn))]
-    .flatMap((dueOn) => {
-      const deadlines = open.filter((deadline) => deadline.dueOn === dueOn);
-      const nothingWasDue = deadlines.every(({ periodEnded, remaining }) => periodEnded && remaining === 0);
-      const occasions: Occasion[] = nudgeAfterMissed && !nothingWasDue ? ["ahead", "due", "missed"] : ["ahead", "due"];
-      return occasions.map((occasion) => ({
-        id: `${dueOn}/${occasion}`,
-        at: `${addDays(dueOn, DAYS_FROM_DUE[occasion])}T${time}`,
+  const reminders = [...openDates(books, today)].flatMap(([dueOn, deadlines]) => {
+    const mayBeMissed = deadlines.some(({ periodEnded, remaining }) => !periodEnded || remaining !== 0);
+    const days = new Set([
+      addDays(dueOn, -NOTICE_DAYS),
+      dueOn,
+      ...(nudgeAfterMissed && mayBeMissed ? [addDays(dueOn, NUDGE_DAYS)] : []),
+      ...snoozes.filter((snooze) => snooze.dueOn === dueOn).map(({ on }) => on),
+    ]);
+    return [...days]
+      .filter((day) => day >= today)
+      .map((day) => ({
+        id: `${day}/${dueOn}`,
+        at: `${day}T${time}`,
         dueOn,
         taxYear: deadlines[0]!.taxYear,
-        ...reminderText(occasion, deadlines, showAmounts ? today : null),
+        ...reminderText(deadlines, day, showAmounts ? today : null),
       }));
-    })
-    .filter(({ at }) => at >= now)
-    .sort((a, b) => a.at.localeCompare(b.at));
+  });
+  return reminders.sort((a, b) => (a.id < b.id ? -1 : 1));
 }

@@ -1,11 +1,8 @@
-import { type Day, formatDay, formatMonthDay, weekdayName } from "../calendar";
+import { type Day, formatDay, formatMonthDay } from "../calendar";
 import { formatMoney, sum } from "../money";
-import type { Deadline } from "../payments/deadlines";
+import { type Deadline, formatDueDate, timeLeft } from "../payments/deadlines";
 import { type Installment, remainingOf } from "../payments/installments";
 import { listPayees } from "../payments/payees";
-import { NOTICE_DAYS } from "../payments/status";
-
-export type Occasion = "ahead" | "due" | "missed";
 
 /** California's September date, for one, adds no share of the year's tax. */
 function addsNoShare({ payee: { schedule }, quarter }: Installment): boolean {
@@ -42,12 +39,12 @@ function amountSentence(deadlines: readonly Deadline[], asOf: Day | null): strin
 
 /** The deadlines share one date. An amount is given only with `amountsAsOf`, since a locked phone shows this text. */
 export function reminderText(
-  occasion: Occasion,
   deadlines: readonly Deadline[],
+  shownOn: Day,
   amountsAsOf: Day | null,
 ): { title: string; body: string } {
   const { dueOn, periodEnded } = deadlines[0]!;
-  const date = `${weekdayName(dueOn)}, ${formatMonthDay(dueOn)}`;
+  const date = formatDueDate(dueOn);
   const payment = describePayment(deadlines);
   const amount = amountSentence(deadlines, amountsAsOf);
 
@@ -57,15 +54,11 @@ export function reminderText(
       body: `${date} is the date to pay ${payment}. Your entries show nothing due, so check that none are missing.`,
     };
   }
-  switch (occasion) {
-    case "ahead":
-      return { title: `Tax payment due in ${NOTICE_DAYS} days`, body: `Pay your ${payment} by ${date}. ${amount}` };
-    case "due":
-      return { title: "Tax payment due today", body: `Pay your ${payment} today, ${formatMonthDay(dueOn)}. ${amount}` };
-    case "missed":
-      return {
-        title: `Did you make your ${formatMonthDay(dueOn)} tax payment?`,
-        body: `Your ${payment} was due ${date}. Record it, or pay now to catch up. ${amount}`,
-      };
+  if (dueOn < shownOn) {
+    return {
+      title: `Did you make your ${formatMonthDay(dueOn)} tax payment?`,
+      body: `Your ${payment} was due ${date}. Record it, or pay now to catch up. ${amount}`,
+    };
   }
+  return { title: `Tax payment due ${timeLeft(shownOn, dueOn)}`, body: `Pay your ${payment} by ${date}. ${amount}` };
 }

@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+
+import { RuledCard } from "@/components/ui/Card";
+import { Row } from "@/components/ui/Layout";
+import { Text } from "@/components/ui/Text";
+import { useEstimate, useToday } from "@/lib/hooks/useCurrent";
+import { useLiveBills } from "@/lib/hooks/usePayments";
+import { daysBetween, formatMonthDay } from "@/lib/services/calendar";
+import { billRemarks } from "@/lib/services/payments/advice";
+import type { Bill } from "@/lib/services/payments/bill";
+import { timeLeft } from "@/lib/services/payments/deadlines";
+import { NOTICE_DAYS } from "@/lib/services/payments/status";
+
+import { billHeadline } from "./BillHero";
+import { DateBlockRow, Edged, StatusBadge } from "./DateBlockRow";
+import { openDeadline } from "./links";
+
+function Banner({ bill }: { bill: Bill }): ReactNode {
+  const { deadline, total, earlier, isOptional } = bill;
+  const { dueOn, taxYear } = deadline;
+  const { records, lines } = useEstimate(taxYear);
+  const { today } = records;
+  const isClose = daysBetween(today, dueOn) <= NOTICE_DAYS;
+  const isUrgent = total !== 0 && !isOptional && (isClose || earlier > 0);
+  const status = dueOn < today || earlier > 0 ? "behind" : dueOn === today ? "dueToday" : "dueSoon";
+  const title = `${taxYear} tax ${dueOn < today ? "was due" : "payment,"} ${timeLeft(today, dueOn)}`;
+  const remarks =
+    total === null
+      ? `Add your ${taxYear} earnings to see it.`
+      : billRemarks(bill, lines.setAside.result.value).join(" ");
+  return (
+    <Edged color={isUrgent ? "danger" : "gold"}>
+      <RuledCard>
+        <DateBlockRow
+          day={dueOn}
+          isUrgent={isUrgent && isClose}
+          spoken={[`Due ${formatMonthDay(dueOn)}`, title, billHeadline(bill), remarks].filter(Boolean).join(". ")}
+          onPress={() => openDeadline(deadline)}
+        >
+          <Text variant="small" color="muted">
+            {title}
+          </Text>
+          <Row wrap gap={8}>
+            <Text variant={total ? "figure" : "strong"} testID="next-payment">
+              {total === null ? "Amount not known yet" : billHeadline(bill)}
+            </Text>
+            {isUrgent && <StatusBadge status={status} />}
+          </Row>
+          {remarks !== "" && (
+            <Text variant="small" color="muted">
+              {remarks}
+            </Text>
+          )}
+        </DateBlockRow>
+      </RuledCard>
+    </Edged>
+  );
+}
+
+/** Home's banner: any year that is behind, and the nearest unpaid date of any live year. */
+export function NextPayment(): ReactNode {
+  const today = useToday();
+  const bills = useLiveBills();
+  const next = bills.find(({ deadline }) => deadline.dueOn >= today)?.deadline.dueOn ?? today;
+  return bills
+    .filter(({ deadline, earlier }) => deadline.dueOn <= next || earlier > 0)
+    .map((bill) => <Banner key={bill.deadline.taxYear} bill={bill} />);
+}

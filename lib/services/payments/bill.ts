@@ -1,0 +1,47 @@
+import type { Day } from "../calendar";
+import { type Cents, sum } from "../money";
+import { GOVERNMENTS } from "../records/setup";
+import { type Deadline, deadlinesOf } from "./deadlines";
+import { type Installment, remainingOf } from "./installments";
+import type { Payee } from "./payees";
+
+/** What to send for one date: its own unpaid part, and whatever is behind from before it. */
+export interface Bill {
+  deadline: Deadline;
+  /** Null while nothing is logged for the year. */
+  total: Cents | null;
+  /** The part of `total` that is left from earlier dates. */
+  earlier: Cents;
+  /** Each government is paid by itself. One that is owed nothing is left out. */
+  parts: { payee: Payee; amount: Cents }[];
+  /** No government in it requires payments on so small a balance. */
+  isOptional: boolean;
+}
+
+export function billFor(installments: readonly Installment[], deadline: Deadline, today: Day): Bill {
+  const late = installments.filter(({ dueOn }) => dueOn < today && dueOn < deadline.dueOn);
+  const unpaid = [...late, ...deadline.installments].filter((installment) => remainingOf(installment) > 0);
+  const parts = GOVERNMENTS.flatMap((government) => {
+    const own = unpaid.filter(({ payee }) => payee.government === government);
+    return own[0] ? { payee: own[0].payee, amount: sum(own.map(remainingOf)) } : [];
+  });
+  const earlier = sum(late.map(remainingOf));
+  return {
+    deadline,
+    total: deadline.remaining === null ? null : deadline.remaining + earlier,
+    earlier,
+    parts,
+    isOptional: unpaid.length > 0 && unpaid.every(({ smallBalance }) => smallBalance !== null),
+  };
+}
+
+/** The year's next unpaid date or, with none to come, its last one that is behind. Null when the year is settled. */
+export function currentBill(installments: readonly Installment[], today: Day): Bill | null {
+  const deadlines = deadlinesOf(installments);
+  const coming = deadlines.filter(({ dueOn, withReturn, remaining }) => dueOn >= today && (!withReturn || remaining));
+  const deadline =
+    coming.find(({ remaining }) => remaining !== 0) ??
+    deadlines.filter(({ status }) => status === "behind").at(-1) ??
+    coming.find(({ status, periodEnded }) => status === "nothingDue" && !periodEnded);
+  return deadline ? billFor(installments, deadline, today) : null;
+}
