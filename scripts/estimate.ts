@@ -1,9 +1,11 @@
 // Prints the estimate for each backup file, with the app's own reader and engine.
-import { readFileSync } from "node:fs";
+import { readFileSync, statSync } from "node:fs";
 import { parseArgs } from "node:util";
 import { z } from "zod";
 
+import { expo } from "@/app.json";
 import { FIRST_TAX_YEAR } from "@/data/tables";
+import { checkBackupSize } from "@/lib/db/backup/decode";
 import { readBackup } from "@/lib/db/backup/read";
 import { localDayOf } from "@/lib/services/calendar";
 import { estimateYear } from "@/lib/services/estimate/estimate";
@@ -41,7 +43,8 @@ function readArguments(): Arguments {
 }
 
 function report(file: string, { today, year, json }: Arguments): string {
-  const books = booksOf(readBackup(readFileSync(file)).records);
+  checkBackupSize(statSync(file).size);
+  const books = booksOf(readBackup(readFileSync(file), expo.version).records);
   const estimate = estimateYear(books, year ?? books.setup.activeTaxYear, today);
   return json ? JSON.stringify(estimateJson(estimate, books)) : estimateText(estimate);
 }

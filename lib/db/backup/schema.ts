@@ -1,100 +1,132 @@
+// The file's records, and how each becomes the app's own. A field with a default is optional in the file.
 import { z } from "zod";
 
-import { FILING_STATUSES, STATE_CODES } from "@/data/schema/common";
-import { toCents } from "@/lib/services/money";
-import type { Records } from "@/lib/services/records/books";
-import { DEFAULT_REMINDERS, PROFILE_DEFAULTS } from "@/lib/services/records/defaults";
+import { FILING_STATUSES, STATE_CODES, STATE_NAMES } from "@/data/schema/common";
+import { FIRST_TAX_YEAR } from "@/data/tables";
+import { findLocality, localityRule } from "@/lib/services/local/places";
+import { DEFAULT_REMINDERS } from "@/lib/services/records/defaults";
+import type { Earning, Expense, Trip } from "@/lib/services/records/entries";
 import { LIMITS } from "@/lib/services/records/limits";
-import { GOVERNMENTS, PAY_FREQUENCIES } from "@/lib/services/records/setup";
+import { GOVERNMENTS, PAY_FREQUENCIES, type Profile, type W2Job } from "@/lib/services/records/setup";
 
-const id = z.string().min(1);
-const day = z.iso.date();
-const amount = z.number().min(0).max(LIMITS.dollars).transform(toCents);
-const yearly = z.number().min(0).max(LIMITS.yearlyDollars).transform(toCents);
+import { day, flag, id, instant, list, money, name, note, oneOf, quantity, record, year } from "./fields";
+import { THEMES } from "./format";
 
-const profile = z.object({
+const amount = money();
+const yearly = money(LIMITS.yearlyDollars);
+
+const profile = record({
   id,
-  taxYear: z.int(),
-  state: z.enum(STATE_CODES),
-  locality: z.string().nullable(),
-  filingStatus: z.enum(FILING_STATUSES),
+  taxYear: year(),
+  state: z.enum(STATE_CODES, 'a state code like "TX"'),
+  locality: z.string("a place or null").nullable(),
+  localRatePercent: quantity(LIMITS.localRatePercent).nullable().default(null),
+  filingStatus: oneOf(FILING_STATUSES),
   spouseIncome: yearly,
+  spouseWithholding: record({ federal: amount, state: amount, local: amount }).nullable().default(null),
   priorYearTax: yearly.nullable(),
   priorYearAGI: yearly.nullable(),
-  claimQbi: z.boolean().default(false),
-  claimTips: z.boolean().default(false),
-  localRatePercent: z.number().min(0).max(LIMITS.localRatePercent).nullable().default(null),
+  claimQbi: flag.default(false),
+  claimTips: flag.default(false),
+  earlierIncomeAnswered: flag.default(false),
+  totalMiles: quantity(12 * LIMITS.milesPerMonth)
+    .nullable()
+    .default(null),
+}).transform((own, context): Profile => {
+  const rule = localityRule(own.state);
+  if (own.locality === null && rule !== "required") return own;
+  const place = own.locality === null ? undefined : findLocality(own.state, own.locality);
+  if (place) return { ...own, locality: place.value };
+  const state = STATE_NAMES[own.state];
+  const message = rule === "none" ? `null for ${state}` : `a locality in ${state} that this app knows`;
+  context.addIssue({ code: "custom", path: ["locality"], message });
+  return z.NEVER;
 });
 
-const job = z
-  .object({
-    id,
-    payPerPeriod: amount,
-    periodsPerYear: z.literal(PAY_FREQUENCIES),
-    fedWithheldYTD: amount,
-    stateWithheldYTD: amount,
-    localWithheldYTD: amount,
-    asOf: day,
-  })
-  .transform(({ fedWithheldYTD: federal, stateWithheldYTD: state, localWithheldYTD: local, ...rest }) => ({
-    ...rest,
-    withheldToDate: { federal, state, local },
-    payToDate: null,
-    hasEnded: false,
-  }));
+const job = record({
+  id,
+  payPerPeriod: amount,
+  periodsPerYear: oneOf(PAY_FREQUENCIES),
+  fedWithheldYTD: amount,
+  stateWithheldYTD: amount,
+  localWithheldYTD: amount,
+  asOf: day,
+  payToDate: yearly.nullable().default(null),
+  hasEnded: flag.default(false),
+}).transform(({ fedWithheldYTD: federal, stateWithheldYTD: state, localWithheldYTD: local, ...rest }): W2Job => ({
+  ...rest,
+  withheldToDate: { federal, state, local },
+}));
 
-const text = z.string().nullable();
+const SCHEDULE_C_LINE = 'a Schedule C line like "22" or "27a"';
+const CLOCK_TIME = 'a time of day like "09:00"';
+const APP_VERSION = 'a version like "1.2.0"';
 
-export const backupSchema = z
-  .object({
-    format: z.literal("gig-tax-set-aside"),
-    version: z.literal(1),
-    activeTaxYear: z.int(),
-    profiles: z.array(profile).min(1),
-    platforms: z.array(z.object({ id, name: z.string(), createdAt: z.string() })),
-    categories: z.array(z.object({ id, name: z.string(), scheduleCLine: z.string(), isCustom: z.boolean() })),
-    earnings: z.array(
-      z.object({ id, platformId: id, date: day, amount, tips: amount, hours: z.number(), note: z.string() }),
-    ),
-    expenses: z.array(z.object({ id, categoryId: id, platformId: id.nullable(), date: day, amount, note: z.string() })),
-    trips: z.array(
-      z.object({
-        id,
-        date: day,
-        miles: z.number(),
-        platformId: id.nullable(),
-        purpose: text,
-        startLocation: text,
-        endLocation: text,
-      }),
-    ),
-    w2Jobs: z.array(job),
-    payments: z.array(
-      z.object({
-        id,
-        taxYear: z.int(),
-        quarter: z.literal([1, 2, 3, 4]),
-        jurisdiction: z.enum(GOVERNMENTS),
-        amount,
-        paidOn: day,
-      }),
-    ),
-  })
-  .transform(
-    ({ activeTaxYear, profiles, w2Jobs, platforms, categories, payments, earnings, expenses, trips }): Records => ({
-      setup: {
-        activeTaxYear,
-        profiles: profiles.map((own) => ({ ...PROFILE_DEFAULTS, ...own })),
-        w2Jobs,
-        platforms,
-        categories,
-        payments,
-        reminders: DEFAULT_REMINDERS,
-      },
-      entries: [
-        ...earnings.map((row) => ({ kind: "earning" as const, ...row })),
-        ...expenses.map((row) => ({ kind: "expense" as const, ...row })),
-        ...trips.map((row) => ({ kind: "trip" as const, ...row })),
-      ],
+const reminders = record({
+  enabled: flag.default(DEFAULT_REMINDERS.enabled),
+  time: z.iso.time({ precision: z.TimePrecision.Minute, error: CLOCK_TIME }).default(DEFAULT_REMINDERS.time),
+  showAmounts: flag.default(DEFAULT_REMINDERS.showAmounts),
+  nudgeAfterMissed: flag.default(DEFAULT_REMINDERS.nudgeAfterMissed),
+});
+
+export const formatVersion = z.int("a whole number from 1").min(1, "a whole number from 1");
+
+export const writerVersion = z.string(APP_VERSION).regex(/^\d+\.\d+\.\d+([-+][\w.+-]{1,30})?$/, APP_VERSION);
+
+/** Entries are left as they are here, to be checked a slice at a time. */
+export const fileSchema = record({
+  exportedAt: instant,
+  activeTaxYear: year(FIRST_TAX_YEAR),
+  settings: record({ theme: oneOf(THEMES).optional(), reminders: reminders.prefault({}) }).prefault({}),
+  profiles: list(profile).min(1, "a list of at least one profile"),
+  platforms: list(record({ id, name, createdAt: instant })),
+  categories: list(
+    record({
+      id,
+      name,
+      scheduleCLine: z.string(SCHEDULE_C_LINE).regex(/^\d{1,2}[a-z]?$/, SCHEDULE_C_LINE),
+      isCustom: flag,
     }),
-  );
+  ),
+  w2Jobs: list(job),
+  payments: list(
+    record({
+      id,
+      taxYear: year(),
+      quarter: oneOf([1, 2, 3, 4]),
+      jurisdiction: oneOf(GOVERNMENTS),
+      amount,
+      paidOn: day,
+    }),
+  ),
+  earnings: list(z.unknown()),
+  expenses: list(z.unknown()),
+  trips: list(z.unknown()),
+});
+
+type EntrySchemas = { earning: z.ZodType<Earning>; expense: z.ZodType<Expense>; trip: z.ZodType<Trip> };
+
+function entrySchemas(maxHours: number, maxMiles: number): EntrySchemas {
+  const shared = { id, date: day, isMonthlyTotal: flag.optional() };
+  const place = note.nullable();
+  return {
+    earning: record({ ...shared, platformId: id, amount, tips: amount, hours: quantity(maxHours), note }).transform(
+      (row) => ({ kind: "earning", ...row }),
+    ),
+    expense: record({ ...shared, categoryId: id, platformId: id.nullable(), amount, note }).transform((row) => ({
+      kind: "expense",
+      ...row,
+    })),
+    trip: record({
+      ...shared,
+      miles: quantity(maxMiles),
+      platformId: id.nullable(),
+      purpose: place,
+      startLocation: place,
+      endLocation: place,
+    }).transform((row) => ({ kind: "trip", ...row })),
+  };
+}
+
+export const LOGGED_ENTRY = entrySchemas(LIMITS.hoursPerEntry, LIMITS.milesPerTrip);
+export const MONTHLY_TOTAL = entrySchemas(31 * LIMITS.hoursPerEntry, LIMITS.milesPerMonth);
