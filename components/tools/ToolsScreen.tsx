@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { PremiumTools } from "@/components/premium/PremiumTools";
 import { YearSwitch } from "@/components/profile/YearSwitch";
 import { RuledCard } from "@/components/ui/Card";
 import { MenuRow } from "@/components/ui/MenuRow";
@@ -29,6 +30,7 @@ export function ToolsScreen(): ReactNode {
           onPress={() => router.navigate("/platforms")}
         />
       </RuledCard>
+      <PremiumTools />
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ export interface Projection {
   isScaled: boolean;
 }
 
-function activityIn(months: readonly MonthTotals[], taxYear: number, last: Day): Activity {
+export function activityIn(months: readonly MonthTotals[], taxYear: number, last: Day): Activity {
   const sheet = new Worksheet();
   const { pay, tips, expenses } = totalsOver(months);
   const gross = money(pay + tips, "gross earnings");

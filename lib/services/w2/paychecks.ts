@@ -7,7 +7,7 @@ export interface Paychecks {
   left: number;
 }
 
-const DAYS_APART = { 52: 7, 26: 14 } as const;
+export const DAYS_APART = { 52: 7, 26: 14 } as const;
 
 /** The year's paydays up to and after a pay date. Twice a month means one in each half of the month. */
 function paydaysAround(payDate: Day, frequency: PayFrequency): Paychecks {
