@@ -7,7 +7,6 @@ import { useFilingPdf } from "@/lib/hooks/useFilingRecords";
 import { usePremium } from "@/lib/hooks/usePremium";
 
 import { FEATURES } from "./features";
-import { AccessBadge } from "./PremiumGate";
 
 export function PdfRow(): ReactNode {
   const { isPremium, openPaywall } = usePremium();
@@ -18,9 +17,8 @@ export function PdfRow(): ReactNode {
       icon={icon}
       title={`${title} for ${useEstimate().records.taxYear}`}
       hint={progress === null ? hint : `Making the PDF: ${Math.round(progress * 100)}%`}
-      extra={
-        progress === null ? <AccessBadge kind="tool" /> : <Bar whole={1} parts={[{ size: progress, color: "gold" }]} />
-      }
+      extra={progress !== null && <Bar whole={1} parts={[{ size: progress, color: "gold" }]} />}
+      locked={!isPremium}
       onPress={isPremium ? share : openPaywall}
     />
   );

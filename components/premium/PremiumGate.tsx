@@ -1,6 +1,5 @@
 import type { ComponentType, ReactNode } from "react";
 
-import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { useSnapshot } from "@/lib/hooks/useCurrent";
@@ -23,12 +22,6 @@ export function gated(kind: FeatureKind, Unlocked: ComponentType): ComponentType
   return function PremiumGate(): ReactNode {
     return useIsLocked(kind) ? <PaywallScreen /> : <Unlocked />;
   };
-}
-
-export function AccessBadge({ kind }: { kind: FeatureKind }): ReactNode {
-  const { isPremium } = usePremium();
-  const isLocked = useIsLocked(kind);
-  return isPremium ? null : isLocked ? <Badge label="Locked" color="accent" /> : <Badge label="Read-only" />;
 }
 
 export function ReadOnlyNotice(): ReactNode {

@@ -7,7 +7,7 @@ import { MenuRow } from "@/components/ui/MenuRow";
 
 import { FEATURES } from "./features";
 import { PdfRow } from "./PdfRow";
-import { AccessBadge } from "./PremiumGate";
+import { useIsLocked } from "./PremiumGate";
 
 const SCREENS = [
   [FEATURES.scheduleC, "/schedule-c", "tool"],
@@ -19,16 +19,12 @@ const SCREENS = [
 ] as const;
 
 export function PremiumTools(): ReactNode {
+  const locked = { tool: useIsLocked("tool"), records: useIsLocked("records") };
   return (
     <Section label="Premium">
       <RuledCard>
         {SCREENS.map(([feature, route, kind]) => (
-          <MenuRow
-            key={route}
-            {...feature}
-            extra={<AccessBadge kind={kind} />}
-            onPress={() => router.navigate(route)}
-          />
+          <MenuRow key={route} {...feature} locked={locked[kind]} onPress={() => router.navigate(route)} />
         ))}
         <PdfRow />
       </RuledCard>

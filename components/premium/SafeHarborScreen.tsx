@@ -47,8 +47,12 @@ function Inputs({ profile }: { profile: Profile }): ReactNode {
 function Amounts({ thisYearTax, required, withholding, paid, left, dates, cautions }: SafeHarbor): ReactNode {
   return (
     <>
+      {thisYearTax && (
+        <RuledCard>
+          <CalculationRow calculation={thisYearTax} />
+        </RuledCard>
+      )}
       <RuledCard>
-        {thisYearTax && <CalculationRow calculation={thisYearTax} />}
         <CalculationRow calculation={required} />
         <CalculationRow calculation={withholding} subtracted />
         <CalculationRow calculation={paid} subtracted />

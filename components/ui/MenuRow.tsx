@@ -22,13 +22,19 @@ interface Props {
   hint?: string;
   /** Shown under the hint, such as a `Badge`. */
   extra?: ReactNode;
+  /** Shows a padlock in place of the chevron. */
+  locked?: boolean;
   onPress: () => void;
 }
 
 /** A row of a menu, for a `RuledCard`. */
-export function MenuRow({ icon, title, hint, extra, onPress }: Props): ReactNode {
+export function MenuRow({ icon, title, hint, extra, locked, onPress }: Props): ReactNode {
   return (
-    <Tap onPress={() => onPress()} style={useStyles().row}>
+    <Tap
+      onPress={() => onPress()}
+      aria-label={locked ? [title, hint, "locked"].filter(Boolean).join(", ") : undefined}
+      style={useStyles().row}
+    >
       <IconSquare name={icon} />
       <Column fill gap={2}>
         <Text variant="strong">{title}</Text>
@@ -39,7 +45,7 @@ export function MenuRow({ icon, title, hint, extra, onPress }: Props): ReactNode
         )}
         {extra}
       </Column>
-      <Icon name="chevron-forward" size={16} />
+      <Icon name={locked ? "lock-closed-outline" : "chevron-forward"} size={16} />
     </Tap>
   );
 }

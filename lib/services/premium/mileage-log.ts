@@ -48,7 +48,7 @@ export function mileageLog(entries: readonly Entry[]): MileageLog {
 }
 
 export const MONTHLY_TOTALS_NOTE =
-  "These miles were entered as monthly totals. They are in the deduction, but the IRS expects a record of each trip.";
+  "Miles entered as monthly totals are in the deduction, but the IRS expects a record of each trip.";
 
 /** Part IV as labels and values. More business miles can be logged after the total was entered, and overtake it. */
 export function vehicleMiles({ records, profit }: Basis): [label: string, value: string][] {

@@ -41,16 +41,22 @@ function byThisYear(tax: Calculation): Working {
   return sheet.working(sheet.work("by this year", text, times(cite(tax), THIS_YEAR_SHARE)));
 }
 
-function notesFor({ records, household }: Basis, restsOnThisYear: boolean, isTaxKnown: boolean): Sentence[] {
+type Rules = Record<"thisYear" | "lastYear", Working | null>;
+
+function notesFor({ records, household }: Basis, { thisYear, lastYear }: Rules, restsOnThisYear: boolean): Sentence[] {
   const { priorYearTax, priorYearAGI } = records.profile;
   return [
     priorYearTax === null &&
       say`Last year's tax is blank, so this uses ${THIS_YEAR_SHARE} of this year's. Enter it, as it may lower the amount.`,
-    !isTaxKnown && say`Nothing is logged for ${records.taxYear} yet, so this uses only last year's tax.`,
+    thisYear === null && say`Nothing is logged for ${records.taxYear} yet, so this uses only last year's tax.`,
     !restsOnThisYear && priorYearTax !== 0 && priorYearAGI === null && say`Enter last year's AGI. It may lower this.`,
     restsOnThisYear &&
       !household.filer.yearEnded &&
       say`This rests on what you have logged so far. It will rise if you earn at a faster pace.`,
+    restsOnThisYear &&
+      !household.filer.yearEnded &&
+      lastYear !== null &&
+      say`To be safe whatever you earn, reach ${lastYear.result}.`,
     !restsOnThisYear &&
       (priorYearTax === 0
         ? say`This holds if you were a US citizen or resident for all 12 months of last year.`
@@ -75,9 +81,9 @@ export function requiredPayment(basis: Basis, thisYearTax: Calculation | null): 
   const restsOnThisYear = rules.at(-1) === thisYear;
   const calculation = sheet.finish(required, "required for the year", {
     title: "Required for the year",
-    summary: say`Pay this much on time and the IRS charges no underpayment penalty, even if you owe more when you file.`,
+    summary: say`If withholding and on-time payments reach this, the IRS charges no underpayment penalty.`,
     source: `Form 2210, line 9, tax year ${taxYear}`,
-    notes: notesFor(basis, restsOnThisYear, thisYearTax !== null),
+    notes: notesFor(basis, { thisYear, lastYear }, restsOnThisYear),
   });
   return restsOnThisYear ? withEarlierIncomeNote(basis.records, calculation) : calculation;
 }

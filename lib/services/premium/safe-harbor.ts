@@ -113,7 +113,7 @@ function cautionsFor({ thisYearTax, withholding, left, dates }: Omit<SafeHarbor,
   }
   return dates.some((date) => date.isPast && date.left.result.value > 0)
     ? [
-        say`Each part counts only from the day it is paid, so send any that is past its date now. If you earned most of your income late in the year, Payments may ask for less by those dates.`,
+        say`Each part counts only from the day it is paid, so send any that is past its date now. If you earned most of your income late in the year, the app's Payments tab may ask for less by those dates.`,
       ]
     : [];
 }

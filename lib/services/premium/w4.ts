@@ -85,7 +85,7 @@ function cautionsFor({ records, household, outlook }: Basis, toEnter: Calculatio
       say`Withholding also looks about ${shortfall} short of the federal tax on wages. That is not in this amount.`,
     !outlook.isScaled && say`It is too early in the year to see your pace, so this covers only what you have logged.`,
     toEnter.result.value > 0 &&
-      say`A new W-4 can take a paycheck or two to start, and it stays in force next year. Check again after your next stub.`,
+      say`A new W-4 can take a paycheck or two to start, so check again after your next stub. It carries on into next year, so work it out again in January.`,
   ].filter((caution) => caution !== false);
 }
 

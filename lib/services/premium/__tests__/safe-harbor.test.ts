@@ -85,6 +85,11 @@ describe("this year's tax", () => {
     expect(dollarsOf(thisYearTax)).toBe(35_932 + 13_536 + 450);
   });
 
+  test("comes with last year's amount as the one that cannot rise", () => {
+    const { required } = harborOf({ year: 2027, profile: lastYear(4000, 60_000), earnings: [["2027-01-05", 300]] });
+    expect(plainCalculation(required).notes).toContain("To be safe whatever you earn, reach $4,000.");
+  });
+
   test("is never taken for $0 when nothing is logged", () => {
     expect(harborOf({})).toBeNull();
     const { thisYearTax, required } = harborOf({ profile: lastYear(4000, 60_000) });

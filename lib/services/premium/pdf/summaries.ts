@@ -29,7 +29,9 @@ export function scheduleCPage(basis: Basis): Html[] {
   const { gross, expenses, totalExpenses, netProfit } = scheduleC(basis);
   const expenseRows = expenses.flatMap((line) => [
     lineRow(line),
-    ...line.parts.map((part): AmountRow => [part.name, printFigure(part), "part"]),
+    ...line.parts
+      .filter((part) => line.parts.length > 1 || part.name !== line.calculation.title)
+      .map((part): AmountRow => [part.name, printFigure(part), "part"]),
   ]);
   const [business, ...otherMiles] = vehicleMiles(basis);
   return [
@@ -39,7 +41,7 @@ export function scheduleCPage(basis: Basis): Html[] {
       [lineRow(gross), ...expenseRows, lineRow(totalExpenses, "total"), lineRow(netProfit, "total")],
     ),
     note(
-      `Gross earnings include ${formatMoney(basis.profit.totals.tips)} of tips. List each of the Other expenses in Part V.`,
+      `Gross earnings include ${formatMoney(basis.profit.totals.tips)} of tips. Any Other expenses are listed again in Part V of the form.`,
     ),
     heading("Part IV: your vehicle"),
     amountTable(["Use", "Miles"], [business!, ...rateRows(basis), ...otherMiles]),
