@@ -17,3 +17,6 @@ jest.mock("expo-constants", () => {
     default: { ...actual.default, expoConfig: jest.requireActual("../app.json").expo },
   };
 });
+
+// Expo loads its fetch on first use. Left alone, that is Jest's teardown, where the loading fails the run.
+void globalThis.fetch;

@@ -17,21 +17,22 @@ export function billHeadline({ total, deadline }: Bill): string {
   return total ? formatMoney(total) : STATUS_LABELS[deadline.status];
 }
 
-export function BillHero({ bill, estimate: { records, lines } }: { bill: Bill; estimate: Estimate }): ReactNode {
+export function BillHero({ bill, estimate }: { bill: Bill; estimate: Estimate }): ReactNode {
   const styles = useStyles();
+  const { records } = estimate;
   const { deadline, total, parts } = bill;
   const { dueOn, taxYear, periodEnded } = deadline;
   const isPast = dueOn < records.today;
   const date = formatMonthDay(dueOn);
   const remarks = [
-    ...billRemarks(bill, lines.setAside.result.value),
-    total !== null && !periodEnded && "This will change as you log more.",
+    ...billRemarks(bill, estimate).map(({ full }) => full),
+    total !== null && !periodEnded && "The amount will change as you log more.",
   ].filter(Boolean);
   return (
     <Hero
-      label={!total ? `${date} payment` : isPast ? "To pay now" : `To pay by ${date}`}
+      label={`${taxYear} tax · ${!total || bill.isOptional ? date : isPast ? "Pay now" : `Pay by ${date}`}`}
       value={billHeadline(bill)}
-      caption={`For tax year ${taxYear}. ${isPast ? "Was due" : "Due"} ${formatDueDate(dueOn)}, ${timeLeft(records.today, dueOn)}.`}
+      caption={`${isPast ? "Was due" : "Due"} ${formatDueDate(dueOn)}, ${timeLeft(records.today, dueOn)}`}
       testID="bill"
     >
       {parts.length + remarks.length > 0 && (

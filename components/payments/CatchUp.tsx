@@ -4,10 +4,10 @@ import { CalculationRow } from "@/components/estimate/CalculationRow";
 import { RuledCard } from "@/components/ui/Card";
 import { Section } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
-import { ValueRow } from "@/components/ui/ValueRow";
 import type { Estimate } from "@/lib/services/estimate/estimate";
 import { formatMoney } from "@/lib/services/money";
 import { standingsOf, wayToLevel } from "@/lib/services/payments/catch-up";
+import { mayWait } from "@/lib/services/payments/installments";
 
 export function CatchUp({ estimate: { records, installments, lines } }: { estimate: Estimate }): ReactNode {
   const standings = standingsOf(installments, records.today);
@@ -19,13 +19,17 @@ export function CatchUp({ estimate: { records, installments, lines } }: { estima
       <RuledCard>
         {standings
           .filter(({ required, paid }) => required.result.value + paid > 0)
-          .flatMap(({ payee, required, paid }) => [
-            <CalculationRow key={payee.government} calculation={required} label={`${payee.name}, due so far`} />,
-            <ValueRow key={`${payee.government} paid`} label={`${payee.name}, paid`} value={formatMoney(paid)} />,
-          ])}
+          .map(({ payee, required, paid }) => (
+            <CalculationRow
+              key={payee.government}
+              calculation={required}
+              label={`${payee.name}, due so far`}
+              hint={`${formatMoney(paid)} paid`}
+            />
+          ))}
         <CalculationRow
           calculation={lines.catchUp}
-          label={isBehind ? "Behind, pay now" : "Behind"}
+          label={isBehind && !mayWait(installments) ? "Behind, pay now" : "Behind"}
           total={isBehind && !level}
         />
         {level && <CalculationRow calculation={level.nextAmount} />}
@@ -34,8 +38,7 @@ export function CatchUp({ estimate: { records, installments, lines } }: { estima
       </RuledCard>
       {isBehind && (
         <Text variant="small" color="muted">
-          You can pay on any day, and part of it helps. These amounts cover your whole tax, which can be more than the
-          least that the law asks for.
+          You can pay on any day, and any part helps. These amounts cover your whole tax, so the law may ask for less.
         </Text>
       )}
     </Section>

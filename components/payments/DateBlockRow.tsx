@@ -23,9 +23,9 @@ export const STATUS_LOOKS: Record<Status, { edge: ColorName; badge: BadgeColor; 
   nothingDue: { edge: "chartGray", badge: "muted" },
 };
 
-export function StatusBadge({ status }: { status: Status }): ReactNode {
+export function StatusBadge({ status, isCalm }: { status: Status; isCalm?: boolean }): ReactNode {
   const { badge, solid } = STATUS_LOOKS[status];
-  return <Badge label={STATUS_LABELS[status]} color={badge} solid={solid} />;
+  return <Badge label={STATUS_LABELS[status]} color={isCalm ? "muted" : badge} solid={solid && !isCalm} />;
 }
 
 /** Puts a colored edge down the left of a card. */

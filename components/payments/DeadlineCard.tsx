@@ -6,6 +6,7 @@ import { Text } from "@/components/ui/Text";
 import { useToday } from "@/lib/hooks/useCurrent";
 import { formatDay } from "@/lib/services/calendar";
 import { coverageOf, type Deadline, timeLeft } from "@/lib/services/payments/deadlines";
+import { mayWait } from "@/lib/services/payments/installments";
 import { listPayees } from "@/lib/services/payments/payees";
 import { STATUS_LABELS } from "@/lib/services/payments/status";
 
@@ -17,18 +18,20 @@ export function DeadlineCard({ deadline }: { deadline: Deadline }): ReactNode {
   const { dueOn, status, shiftReason, installments, remaining } = deadline;
   const today = useToday();
   const when = dueOn >= today || status === "behind" ? `Due ${timeLeft(today, dueOn)}` : null;
+  const isOptional = mayWait(installments);
   const details = [
+    isOptional && "Optional on a small balance.",
     remaining === null && `To ${listPayees(installments.map(({ payee }) => payee))}.`,
     shiftReason && `Moved because ${shiftReason}`,
   ].filter(Boolean);
   const spoken = [formatDay(dueOn), coverageOf(deadline), STATUS_LABELS[status], when, ...details];
   return (
-    <Edged color={STATUS_LOOKS[status].edge}>
+    <Edged color={isOptional ? "chartGray" : STATUS_LOOKS[status].edge}>
       <RuledCard>
         <DateBlockRow day={dueOn} spoken={spoken.filter(Boolean).join(", ")} onPress={() => openDeadline(deadline)}>
           <Text variant="strong">{coverageOf(deadline)}</Text>
           <Row wrap gap={8}>
-            <StatusBadge status={status} />
+            <StatusBadge status={status} isCalm={isOptional} />
             {when && (
               <Text variant="small" color="muted">
                 {when}

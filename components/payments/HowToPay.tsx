@@ -26,6 +26,7 @@ interface Props {
 
 function PayTheIrs({ amount, taxYear, today }: Props): ReactNode {
   const fileBy = dueDate(taxYear, { quarter: 4, usualDay: EARLY_FILING_DAY }).dueOn;
+  const lateChoice = ` If estimated tax for ${taxYear} is no longer offered, pay it as the balance due on your return.`;
   const isNextYear = yearOf(today) > taxYear;
   return (
     <>
@@ -40,7 +41,7 @@ function PayTheIrs({ amount, taxYear, today }: Props): ReactNode {
         <Notice
           icon="warning-outline"
           title={`Choose ${taxYear}, not ${yearOf(today)}`}
-          text={`This pays for work done in ${taxYear}. Money sent for the wrong year leaves this one unpaid. If the page no longer offers estimated tax for ${taxYear}, pay it as the balance due on your ${taxYear} return.`}
+          text={`This pays for work done in ${taxYear}. Money sent for the wrong year leaves this one unpaid.${today > fileBy ? lateChoice : ""}`}
         />
       )}
       <Button
@@ -62,7 +63,10 @@ function PayTheIrs({ amount, taxYear, today }: Props): ReactNode {
 
 function PayAnother({ payee, amount, taxYear, withReturn }: Props & { withReturn: boolean }): ReactNode {
   const sum = amount === null ? "it" : formatMoney(amount);
-  const where = payee.government === "state" ? "the state tax agency's own .gov site" : "the collector's own site";
+  const where =
+    payee.government === "state"
+      ? "your state tax agency's official site"
+      : "the official site of your local tax office";
   return (
     <Card>
       <Text>

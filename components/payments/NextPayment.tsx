@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { RuledCard } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
-import { useEstimate, useToday } from "@/lib/hooks/useCurrent";
+import { useEstimate, useSnapshot, useToday } from "@/lib/hooks/useCurrent";
 import { useLiveBills } from "@/lib/hooks/usePayments";
 import { daysBetween, formatMonthDay } from "@/lib/services/calendar";
 import { billRemarks } from "@/lib/services/payments/advice";
@@ -13,47 +13,56 @@ import { NOTICE_DAYS } from "@/lib/services/payments/status";
 
 import { billHeadline } from "./BillHero";
 import { DateBlockRow, Edged, StatusBadge } from "./DateBlockRow";
+import { EarlierIncomeQuestion } from "./IncomeQuestions";
 import { openDeadline } from "./links";
 
 function Banner({ bill }: { bill: Bill }): ReactNode {
   const { deadline, total, earlier, isOptional } = bill;
   const { dueOn, taxYear } = deadline;
-  const { records, lines } = useEstimate(taxYear);
-  const { today } = records;
+  const estimate = useEstimate(taxYear);
+  const { today } = estimate.records;
   const isClose = daysBetween(today, dueOn) <= NOTICE_DAYS;
   const isUrgent = total !== 0 && !isOptional && (isClose || earlier > 0);
-  const status = dueOn < today || earlier > 0 ? "behind" : dueOn === today ? "dueToday" : "dueSoon";
+  const status = dueOn === today ? "dueToday" : dueOn < today || earlier > 0 ? "behind" : "dueSoon";
   const title = `${taxYear} tax ${dueOn < today ? "was due" : "payment,"} ${timeLeft(today, dueOn)}`;
   const remarks =
     total === null
       ? `Add your ${taxYear} earnings to see it.`
-      : billRemarks(bill, lines.setAside.result.value).join(" ");
+      : billRemarks(bill, estimate)
+          .map(({ brief }) => brief)
+          .join(" ");
+  // Home itself asks the question for the active year.
+  const isOtherYear = taxYear !== useSnapshot().setup.activeTaxYear;
   return (
-    <Edged color={isUrgent ? "danger" : "gold"}>
-      <RuledCard>
-        <DateBlockRow
-          day={dueOn}
-          isUrgent={isUrgent && isClose}
-          spoken={[`Due ${formatMonthDay(dueOn)}`, title, billHeadline(bill), remarks].filter(Boolean).join(". ")}
-          onPress={() => openDeadline(deadline)}
-        >
-          <Text variant="small" color="muted">
-            {title}
-          </Text>
-          <Row wrap gap={8}>
-            <Text variant={total ? "figure" : "strong"} testID="next-payment">
-              {total === null ? "Amount not known yet" : billHeadline(bill)}
-            </Text>
-            {isUrgent && <StatusBadge status={status} />}
-          </Row>
-          {remarks !== "" && (
+    <>
+      {" "}
+      <Edged color={isUrgent ? "danger" : "gold"}>
+        <RuledCard>
+          <DateBlockRow
+            day={dueOn}
+            isUrgent={isUrgent && isClose}
+            spoken={[`Due ${formatMonthDay(dueOn)}`, title, billHeadline(bill), remarks].filter(Boolean).join(". ")}
+            onPress={() => openDeadline(deadline)}
+          >
             <Text variant="small" color="muted">
-              {remarks}
+              {title}
             </Text>
-          )}
-        </DateBlockRow>
-      </RuledCard>
-    </Edged>
+            <Row wrap gap={8}>
+              <Text variant={total ? "figure" : "strong"} testID="next-payment">
+                {total === null ? "Amount not known yet" : billHeadline(bill)}
+              </Text>
+              {isUrgent && <StatusBadge status={status} />}
+            </Row>
+            {remarks !== "" && (
+              <Text variant="small" color="muted">
+                {remarks}
+              </Text>
+            )}
+          </DateBlockRow>
+        </RuledCard>
+      </Edged>
+      {isOtherYear && <EarlierIncomeQuestion records={estimate.records} />}
+    </>
   );
 }
 

@@ -23,7 +23,7 @@ import type { FiguresByMonth } from "@/lib/services/records/monthly-totals";
 const FIGURES: Record<FigureName, { label: string; hint: string }> = {
   earnings: { label: "Earnings", hint: "All gig pay and tips. Each app lists it under earnings or tax summary." },
   tips: { label: "Tips", hint: "The part of those earnings that was tips." },
-  miles: { label: "Work miles", hint: "They cover gas, repairs and car insurance. Keep whatever shows them." },
+  miles: { label: "Work miles", hint: "Miles stand in for gas, repairs and car insurance. Keep your record of them." },
   expenses: { label: "Expenses", hint: "Parking, tolls, supplies and the work share of your phone." },
 };
 
@@ -62,6 +62,9 @@ export function OneTotalFields({ form, months, figures, logged, saved }: TotalsF
         <MonthField form={form} months={months} name="from" />
         <MonthField form={form} months={months} name="through" />
       </Row>
+      <Text variant="small" color="muted">
+        Totals are spread evenly over these months. If you earned much more in some, go by month.
+      </Text>
       {named(logged) !== "" && (
         <Notice text={`You have entries in ${named(logged)}. Leave those out of this total, or they count twice.`} />
       )}
@@ -76,10 +79,6 @@ export function OneTotalFields({ form, months, figures, logged, saved }: TotalsF
           {...FIGURES[figure]}
         />
       ))}
-      <Text variant="small" color="muted">
-        It is spread evenly over those months. If you earned much more late in the year, going by month lowers the
-        earlier payments.
-      </Text>
     </>
   );
 }

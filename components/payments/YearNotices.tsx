@@ -3,16 +3,23 @@ import type { ReactNode } from "react";
 import { ReminderPrompt } from "@/components/reminders/ReminderPrompt";
 import { Notice } from "@/components/ui/Notice";
 import type { Estimate } from "@/lib/services/estimate/estimate";
-import { optionalPaymentNotes } from "@/lib/services/payments/advice";
+import { optionalPaymentNotes, overpaymentNotes } from "@/lib/services/payments/advice";
 
 import { EarlierIncomeQuestion } from "./IncomeQuestions";
 
 /** What to know before paying on a year's amounts. */
-export function YearNotices({ estimate: { records, installments } }: { estimate: Estimate }): ReactNode {
-  const notes = optionalPaymentNotes(installments);
+export function YearNotices({ estimate: { records, installments, lines } }: { estimate: Estimate }): ReactNode {
+  const notes = [...optionalPaymentNotes(installments), ...overpaymentNotes(installments)];
   return (
     <>
       <EarlierIncomeQuestion records={records} />
+      {lines.catchUp.result.value > 0 && records.payments.length === 0 && (
+        <Notice
+          icon="help-circle-outline"
+          title={`Already paid some ${records.taxYear} tax?`}
+          text="This assumes that you have sent no quarterly payments. Record any that you did send, and the amount goes down."
+        />
+      )}
       {notes.length > 0 && <Notice text={notes.join("\n\n")} />}
       <ReminderPrompt />
     </>

@@ -84,7 +84,7 @@ function schedule(reminder: Scheduled): Promise<string> {
 }
 
 const sync: Notifier["sync"] = async (plan) => {
-  if (!hasSynced) await prepare();
+  await prepare();
   const memory = await recall();
   const permission = await readPermission(memory.hasAsked);
   const pending = await readSchedule();

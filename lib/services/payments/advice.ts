@@ -1,12 +1,25 @@
 // Sentences that go with the amounts.
-import { type Cents, formatMoney, formatMoneyShort } from "../money";
+import type { Estimate } from "../estimate/estimate";
+import { formatMoney, formatMoneyShort } from "../money";
 import type { Bill } from "./bill";
 import type { Installment } from "./installments";
 
+const lastOfEach = (installments: readonly Installment[]): Installment[] => [
+  ...new Map(installments.map((installment) => [installment.payee.government, installment])).values(),
+];
+
+/** One for each government that was paid more than its gig tax for a year that is over. */
+export function overpaymentNotes(installments: readonly Installment[]): string[] {
+  return lastOfEach(installments).flatMap(({ payee, taxYear, periodEnded, amounts }) =>
+    periodEnded && amounts && amounts.credit > amounts.own
+      ? `You paid ${payee.phrase} ${formatMoney(amounts.credit - amounts.own)} more than its ${taxYear} gig tax. List all of your payments on your return, so that the extra counts.`
+      : [],
+  );
+}
+
 /** One for each government that requires no payments, on a small balance or by its law. */
 export function optionalPaymentNotes(installments: readonly Installment[]): string[] {
-  const lastOfEach = new Map(installments.map((installment) => [installment.payee.government, installment]));
-  return [...lastOfEach.values()].flatMap(({ payee, smallBalance, taxYear, periodEnded, amounts }) => {
+  return lastOfEach(installments).flatMap(({ payee, smallBalance, taxYear, periodEnded, amounts }) => {
     if (payee.schedule.every(({ withReturn }) => withReturn)) {
       return `${payee.name} asks for no quarterly payments. Its tax is due with your ${taxYear} return.`;
     }
@@ -19,13 +32,23 @@ export function optionalPaymentNotes(installments: readonly Installment[]): stri
   });
 }
 
-/** Why a bill is what it is, where that would surprise. `setAside` is that of the bill's year. */
-export function billRemarks({ deadline, total, earlier, isOptional }: Bill, setAside: Cents): string[] {
+export interface Remark {
+  /** For Home, where there is little room. */
+  brief: string;
+  full: string;
+}
+
+/** Why a bill is what it is, where that would surprise. The estimate is that of the bill's year. */
+export function billRemarks({ total, earlier, isOptional }: Bill, { lines, outlook }: Estimate): Remark[] {
   if (!total) return [];
-  const reason = deadline.periodEnded ? "." : ", because it counts on a full year at your pace.";
+  const reason = outlook.isScaled ? ", since it assumes a full year at your pace" : "";
+  const fromEarlier = `It includes ${formatMoney(earlier)} from earlier dates.`;
   return [
-    earlier > 0 && `Includes ${formatMoney(earlier)} from earlier dates.`,
-    total > setAside && `That is more than your set-aside so far (${formatMoney(setAside)})${reason}`,
-    isOptional && "Your balance is small, so you may wait and pay it with your return.",
+    total > lines.setAside.result.value && {
+      brief: "This is more than your set-aside so far.",
+      full: `This is more than your set-aside so far${reason}.`,
+    },
+    earlier > 0 && { brief: fromEarlier, full: fromEarlier },
+    isOptional && { brief: "It may not be required.", full: "It may not be required: see the note below." },
   ].filter((remark) => remark !== false);
 }

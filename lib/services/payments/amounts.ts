@@ -73,9 +73,7 @@ function requiredBy(sheet: Worksheet, tax: Figure, step: ScheduledPayment, dueOn
   if (tax.value === 0 && earlier.value === 0) return sheet.zero("due in all", say`So nothing is due by ${date}.`);
 
   const trial = new Worksheet();
-  const isWhole = step.shareToDate === 100;
-  if (isWhole) trial.tell(say`All of it is due by ${date}.`);
-  const due = isWhole ? tax : trial.work("due in all", say`By ${date}, ${share} of that is due.`, times(tax, share));
+  const due = trial.work("due in all", say`By ${date}, ${share} of that is due.`, times(tax, share));
   if (due.value > earlier.value) return sheet.include(trial.working(due));
   sheet.tell(
     say`By ${date}, ${share} of that is due. Earlier dates already asked for ${earlier}, so nothing is added.`,

@@ -2,7 +2,7 @@ import type { Day } from "../calendar";
 import { type Cents, sum } from "../money";
 import { GOVERNMENTS } from "../records/setup";
 import { type Deadline, deadlinesOf } from "./deadlines";
-import { type Installment, remainingOf } from "./installments";
+import { type Installment, mayWait, remainingOf } from "./installments";
 import type { Payee } from "./payees";
 
 /** What to send for one date: its own unpaid part, and whatever is behind from before it. */
@@ -31,7 +31,7 @@ export function billFor(installments: readonly Installment[], deadline: Deadline
     total: deadline.remaining === null ? null : deadline.remaining + earlier,
     earlier,
     parts,
-    isOptional: unpaid.length > 0 && unpaid.every(({ smallBalance }) => smallBalance !== null),
+    isOptional: mayWait(unpaid),
   };
 }
 

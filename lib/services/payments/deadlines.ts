@@ -43,8 +43,10 @@ export function deadlinesOf(installments: readonly Installment[]): Deadline[] {
 }
 
 /** Its months are over and recorded payments cover it. A date with nothing due and nothing paid is not covered. */
-export function isCovered({ periodEnded, remaining, installments }: Deadline): boolean {
-  return periodEnded && remaining === 0 && installments.some(({ amounts }) => (amounts?.credit ?? 0) > 0);
+export function isCovered({ periodEnded, installments }: Deadline): boolean {
+  const isPaidUp = ({ amounts, paidInYear }: Installment): boolean =>
+    amounts !== null && paidInYear >= amounts.required.result.value;
+  return periodEnded && installments.every(isPaidUp) && installments.some(({ amounts }) => amounts!.credit > 0);
 }
 
 /** "September to December 2026" */

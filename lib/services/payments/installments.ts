@@ -31,6 +31,12 @@ export interface Installment extends DueDate {
 
 export const remainingOf = ({ amounts }: Installment): Cents => amounts?.remaining.result.value ?? 0;
 
+/** Something is unpaid, but only to governments that require no payments on so small a balance. */
+export function mayWait(installments: readonly Installment[]): boolean {
+  const unpaid = installments.filter((installment) => remainingOf(installment) > 0);
+  return unpaid.length > 0 && unpaid.every(({ smallBalance }) => smallBalance !== null);
+}
+
 const totalOf = (payments: readonly Payment[]): Cents => sum(payments.map(({ amount }) => amount));
 
 function installmentsTo(payee: Payee, records: YearRecords, known?: Pick<Ledger, "basis" | "outlooks">): Installment[] {

@@ -12,6 +12,7 @@ import {
 } from "@/data/payment-rules";
 import { pennsylvaniaPlaces } from "@/data/pennsylvania";
 import { STATE_NAMES } from "@/data/schema/common";
+import { FIRST_TAX_YEAR } from "@/data/tables";
 
 import { NEW_YORK_CITY, PHILADELPHIA } from "../local/places";
 import type { Government, Profile } from "../records/setup";
@@ -75,7 +76,7 @@ function hasLocalCollector({ state, locality, localRatePercent }: Profile): bool
 export function payeesOf(profile: Profile, owesLocalTax: boolean): Payee[] {
   return [
     IRS,
-    ...(hasIncomeTax(profile.state, profile.taxYear) ? [statePayee(profile)] : []),
+    ...(hasIncomeTax(profile.state, Math.max(profile.taxYear, FIRST_TAX_YEAR)) ? [statePayee(profile)] : []),
     ...(owesLocalTax || hasLocalCollector(profile) ? [localPayee(profile)] : []),
   ];
 }

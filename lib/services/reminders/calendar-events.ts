@@ -16,11 +16,15 @@ export interface CalendarEvent {
 export function calendarEvents(books: Books, today: Day): CalendarEvent[] {
   return [...openDates(books, today)]
     .filter(([dueOn]) => dueOn >= today)
-    .map(([dueOn, deadlines]) => ({
+    .map(([dueOn, bills]) => ({
       id: `${dueOn}@gig-tax-set-aside`,
       at: `${dueOn}T${books.setup.reminders.time}`,
-      title: `Pay ${describePayment(deadlines)}`,
-      description: [`Due ${formatDay(dueOn)}.`, deadlines[0]!.shiftReason, "Open Gig Tax Set Aside to see how much."]
+      title: `Pay ${describePayment(bills)}`,
+      description: [
+        `Due ${formatDay(dueOn)}.`,
+        bills[0]!.deadline.shiftReason,
+        "Open Gig Tax Set Aside to see how much.",
+      ]
         .filter(Boolean)
         .join(" "),
     }));

@@ -1,9 +1,10 @@
 import { addDays, type Day, yearOf } from "../calendar";
-import { type Deadline, deadlinesOf, isCovered } from "../payments/deadlines";
+import { type Bill, billFor } from "../payments/bill";
+import { deadlinesOf, isCovered } from "../payments/deadlines";
 import { installmentsIn } from "../payments/live-years";
 import { NOTICE_DAYS } from "../payments/status";
 import type { Books } from "../records/books";
-import { reminderText } from "./wording";
+import { asksForNothing, reminderText } from "./wording";
 
 export interface Reminder {
   /** The same in every plan. A due date has at most one reminder a day. */
@@ -29,13 +30,16 @@ export const NUDGE_DAYS = 3;
  * The dates that still call for a reminder, from last tax year through next, earliest first. Those of different
  * years that share a day are grouped. Tax due with a return counts only when some is known to be owed.
  */
-export function openDates(books: Books, today: Day): Map<Day, Deadline[]> {
+export function openDates(books: Books, today: Day): Map<Day, Bill[]> {
   const years = books.setup.profiles.length > 0 ? [1, 0, -1].map((offset) => yearOf(today) + offset) : [];
-  const open = years
-    .flatMap((year) => deadlinesOf(installmentsIn(books, year, today)))
-    .filter((deadline) => (deadline.withReturn ? deadline.remaining : !isCovered(deadline)));
-  const days = [...new Set(open.map(({ dueOn }) => dueOn))].sort();
-  return new Map(days.map((day) => [day, open.filter(({ dueOn }) => dueOn === day)]));
+  const open = years.flatMap((year) => {
+    const installments = installmentsIn(books, year, today);
+    return deadlinesOf(installments)
+      .filter((deadline) => (deadline.withReturn ? deadline.remaining : !isCovered(deadline)))
+      .map((deadline) => billFor(installments, deadline, today));
+  });
+  const days = [...new Set(open.map(({ deadline }) => deadline.dueOn))].sort();
+  return new Map(days.map((day) => [day, open.filter(({ deadline }) => deadline.dueOn === day)]));
 }
 
 /** Every reminder from the morning of `today` on, earliest first. */
@@ -43,12 +47,11 @@ export function planReminders(books: Books, today: Day, snoozes: readonly Snooze
   const { enabled, time, showAmounts, nudgeAfterMissed } = books.setup.reminders;
   if (!enabled) return [];
 
-  const reminders = [...openDates(books, today)].flatMap(([dueOn, deadlines]) => {
-    const mayBeMissed = deadlines.some(({ periodEnded, remaining }) => !periodEnded || remaining !== 0);
+  const reminders = [...openDates(books, today)].flatMap(([dueOn, bills]) => {
     const days = new Set([
       addDays(dueOn, -NOTICE_DAYS),
       dueOn,
-      ...(nudgeAfterMissed && mayBeMissed ? [addDays(dueOn, NUDGE_DAYS)] : []),
+      ...(nudgeAfterMissed && !asksForNothing(bills) ? [addDays(dueOn, NUDGE_DAYS)] : []),
       ...snoozes.filter((snooze) => snooze.dueOn === dueOn).map(({ on }) => on),
     ]);
     return [...days]
@@ -57,8 +60,8 @@ export function planReminders(books: Books, today: Day, snoozes: readonly Snooze
         id: `${day}/${dueOn}`,
         at: `${day}T${time}`,
         dueOn,
-        taxYear: deadlines[0]!.taxYear,
-        ...reminderText(deadlines, day, showAmounts ? today : null),
+        taxYear: bills[0]!.deadline.taxYear,
+        ...reminderText(bills, day, showAmounts ? today : null),
       }));
   });
   return reminders.sort((a, b) => (a.id < b.id ? -1 : 1));

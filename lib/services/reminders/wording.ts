@@ -1,54 +1,57 @@
 import { type Day, formatDay, formatMonthDay } from "../calendar";
 import { formatMoney, sum } from "../money";
-import { type Deadline, formatDueDate, timeLeft } from "../payments/deadlines";
-import { type Installment, remainingOf } from "../payments/installments";
-import { listPayees } from "../payments/payees";
+import type { Bill } from "../payments/bill";
+import { formatDueDate, timeLeft } from "../payments/deadlines";
+import type { Installment } from "../payments/installments";
+import { listPayees, type Payee } from "../payments/payees";
 
 /** California's September date, for one, adds no share of the year's tax. */
-function addsNoShare({ payee: { schedule }, quarter }: Installment): boolean {
+function addsShare({ payee: { schedule }, quarter }: Installment): boolean {
   const index = schedule.findIndex((step) => step.quarter === quarter);
-  return schedule[index]!.shareToDate === schedule[index - 1]?.shareToDate;
+  return schedule[index]!.shareToDate !== schedule[index - 1]?.shareToDate;
 }
 
-/** Leaves out a government that needs nothing on this date, unless that would leave nobody. */
-function stillToPay({ installments }: Deadline): Installment[] {
-  const open = installments.filter(
-    (installment) =>
-      remainingOf(installment) > 0 || !((installment.amounts && installment.periodEnded) || addsNoShare(installment)),
-  );
-  return open.length > 0 ? open : installments;
+/** Once the amounts are settled, those who are owed. Until then, all who may be. */
+function payeesIn({ deadline, parts }: Bill): Payee[] {
+  const owed = parts.map(({ payee }) => payee);
+  if (deadline.periodEnded && owed.length > 0) return owed;
+  return deadline.installments
+    .filter((installment) => addsShare(installment) || owed.includes(installment.payee))
+    .map(({ payee }) => payee);
 }
 
 /** "2026 estimated tax to the IRS and Ohio" */
-export function describePayment(deadlines: readonly Deadline[]): string {
-  return deadlines
-    .map((deadline) => {
-      const payees = listPayees(stillToPay(deadline).map(({ payee }) => payee));
-      return `${deadline.taxYear} ${deadline.withReturn ? "tax return balance" : "estimated tax"} to ${payees}`;
+export function describePayment(bills: readonly Bill[]): string {
+  return bills
+    .map((bill) => {
+      const { taxYear, withReturn } = bill.deadline;
+      return `${taxYear} ${withReturn ? "tax return balance" : "estimated tax"} to ${listPayees(payeesIn(bill))}`;
     })
     .join(", and ");
 }
 
-function amountSentence(deadlines: readonly Deadline[], asOf: Day | null): string {
-  const total = sum(deadlines.map(({ remaining }) => remaining ?? 0));
-  const isKnown = deadlines.every(({ remaining }) => remaining !== null);
-  return asOf && isKnown && total > 0
-    ? `${formatMoney(total)} was left to pay for this date as of ${formatDay(asOf)}.`
+export const asksForNothing = (bills: readonly Bill[]): boolean =>
+  bills.every(({ deadline, total }) => deadline.periodEnded && total === 0);
+
+function amountSentence(bills: readonly Bill[], asOf: Day | null): string {
+  const amount = sum(bills.map(({ total }) => total ?? 0));
+  return asOf && amount > 0 && bills.every(({ total }) => total !== null)
+    ? `${formatMoney(amount)} was left to pay as of ${formatDay(asOf)}.`
     : "Open the app to see how much.";
 }
 
-/** The deadlines share one date. An amount is given only with `amountsAsOf`, since a locked phone shows this text. */
+/** The bills share one date. An amount is given only with `amountsAsOf`, since a locked phone shows this text. */
 export function reminderText(
-  deadlines: readonly Deadline[],
+  bills: readonly Bill[],
   shownOn: Day,
   amountsAsOf: Day | null,
 ): { title: string; body: string } {
-  const { dueOn, periodEnded } = deadlines[0]!;
+  const { dueOn } = bills[0]!.deadline;
   const date = formatDueDate(dueOn);
-  const payment = describePayment(deadlines);
-  const amount = amountSentence(deadlines, amountsAsOf);
+  const payment = describePayment(bills);
+  const amount = amountSentence(bills, amountsAsOf);
 
-  if (periodEnded && deadlines.every(({ remaining }) => remaining === 0)) {
+  if (asksForNothing(bills)) {
     return {
       title: `Tax date ${formatMonthDay(dueOn)}: are your entries up to date?`,
       body: `${date} is the date to pay ${payment}. Your entries show nothing due, so check that none are missing.`,

@@ -1,0 +1,32 @@
+import { withProfile } from "@/lib/services/records/years";
+import { makeBooks, monthly } from "@/test-support/payments";
+
+import { liveBills, yearInFocus } from "../live-years";
+
+const billsOf = (books, today) => liveBills(books, today).map(({ deadline, total }) => [deadline.dueOn, total]);
+const paidUp = makeBooks({ earnings: monthly(3000), payments: [["2026-04-01", 9000, 1]] });
+
+test("someone who chose the new year is still led to January 15", () => {
+  const books = makeBooks({ year: 2027 });
+  expect(billsOf(books, "2027-01-06")[0]).toEqual(["2027-01-15", null]);
+  expect(yearInFocus(books, "2027-01-06")).toBe(2026);
+});
+
+test("a year that had no gig income is passed over", () => {
+  const books = makeBooks({ year: 2027 });
+  books.setup = withProfile(books.setup, 2026, { earlierIncomeAnswered: true });
+  expect(billsOf(books, "2027-01-06")).toEqual([["2027-04-15", null]]);
+  expect(yearInFocus(books, "2027-01-06")).toBe(2027);
+});
+
+test("an unpaid year stays live until its return is due", () => {
+  const books = makeBooks({ earnings: monthly(3000) });
+  expect(billsOf(books, "2027-04-15")[0]).toEqual(["2027-01-15", 692_144]);
+  expect(yearInFocus(books, "2027-03-01")).toBe(2026);
+  expect(billsOf(books, "2027-04-16")).toEqual([["2027-06-15", null]]);
+});
+
+test("a paid year gives way to the next", () => {
+  expect(billsOf(paidUp, "2026-12-20")).toEqual([["2027-04-15", null]]);
+  expect(yearInFocus(paidUp, "2027-02-01")).toBe(2027);
+});
