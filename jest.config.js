@@ -31,5 +31,14 @@ const phone = (platform) => ({
 module.exports = {
   // With a cold cache, a file's first screen test also compiles the whole app.
   testTimeout: 300_000,
-  projects: [{ ...shared, displayName: "engine", testMatch: [PURE_TESTS] }, phone("ios"), phone("android")],
+  projects: [
+    {
+      ...shared,
+      displayName: "engine",
+      testMatch: [PURE_TESTS],
+      transformIgnorePatterns: ["node_modules/(?!text-readability|syllable)"],
+    },
+    phone("ios"),
+    phone("android"),
+  ],
 };
