@@ -8,18 +8,11 @@ import { optionalPaymentNotes, overpaymentNotes } from "@/lib/services/payments/
 import { EarlierIncomeQuestion } from "./IncomeQuestions";
 
 /** What to know before paying on a year's amounts. */
-export function YearNotices({ estimate: { records, installments, lines } }: { estimate: Estimate }): ReactNode {
+export function YearNotices({ estimate: { records, installments } }: { estimate: Estimate }): ReactNode {
   const notes = [...optionalPaymentNotes(installments), ...overpaymentNotes(installments)];
   return (
     <>
       <EarlierIncomeQuestion records={records} />
-      {lines.catchUp.result.value > 0 && records.payments.length === 0 && (
-        <Notice
-          icon="help-circle-outline"
-          title={`Already paid some ${records.taxYear} tax?`}
-          text="This assumes that you have sent no quarterly payments. Record any that you did send, and the amount goes down."
-        />
-      )}
       {notes.length > 0 && <Notice text={notes.join("\n\n")} />}
       <ReminderPrompt />
     </>

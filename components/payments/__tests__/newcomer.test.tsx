@@ -10,7 +10,7 @@ test("a January newcomer goes from Home to last year's amount, and is told which
   await typeInto("Earnings", "36,000");
   await press("Save");
 
-  expect(await screen.findByText("Already paid some 2026 tax?")).toBeOnTheScreen();
+  expect(await screen.findByText(/Already paid some of this\? Record it/)).toBeOnTheScreen();
   expect(screen.getByTestId("bill")).toHaveTextContent("$6,921.44");
   expect(screen.getByText("Choose 2026, not 2027")).toBeOnTheScreen();
 });

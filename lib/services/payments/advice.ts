@@ -39,16 +39,20 @@ export interface Remark {
 }
 
 /** Why a bill is what it is, where that would surprise. The estimate is that of the bill's year. */
-export function billRemarks({ total, earlier, isOptional }: Bill, { lines, outlook }: Estimate): Remark[] {
+export function billRemarks({ total, earlier, isOptional, mayBePaid }: Bill, { lines, outlook }: Estimate): Remark[] {
   if (!total) return [];
   const reason = outlook.isScaled ? ", since it assumes a full year at your pace" : "";
-  const fromEarlier = `It includes ${formatMoney(earlier)} from earlier dates.`;
+  const fromEarlier = `It includes ${formatMoney(earlier)} from earlier dates`;
   return [
     total > lines.setAside.result.value && {
       brief: "This is more than your set-aside so far.",
       full: `This is more than your set-aside so far${reason}.`,
     },
-    earlier > 0 && { brief: fromEarlier, full: fromEarlier },
+    earlier > 0 && { brief: `${fromEarlier}.`, full: `${fromEarlier}${isOptional ? "" : ", which is best paid now"}.` },
+    mayBePaid && {
+      brief: "Already paid some? Record it.",
+      full: "Already paid some of this? Record it, and the amount goes down.",
+    },
     isOptional && { brief: "It may not be required.", full: "It may not be required: see the note below." },
   ].filter((remark) => remark !== false);
 }

@@ -16,6 +16,8 @@ export interface Bill {
   parts: { payee: Payee; amount: Cents }[];
   /** No government in it requires payments on so small a balance. */
   isOptional: boolean;
+  /** It is behind with a government that has no payment recorded, so the user may have paid before using the app. */
+  mayBePaid: boolean;
 }
 
 export function billFor(installments: readonly Installment[], deadline: Deadline, today: Day): Bill {
@@ -32,6 +34,7 @@ export function billFor(installments: readonly Installment[], deadline: Deadline
     earlier,
     parts,
     isOptional: mayWait(unpaid),
+    mayBePaid: unpaid.some(({ status, paidInYear }) => status === "behind" && paidInYear === 0),
   };
 }
 
