@@ -4,6 +4,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 
+import { clearSharedFiles } from "@/lib/device/share";
 import { useEntitlement } from "@/lib/store/premium";
 import { launchApp, press, renderApp, setAppState } from "@/test-support/app";
 import { sharedFiles } from "@/test-support/native/sharing";
@@ -29,6 +30,9 @@ beforeEach(() => {
   store = nativeModule.storeBilling = fakeNativeStore();
   NetInfo.refresh.mockResolvedValue({ isConnected: true });
 });
+
+// On Android a shared file is deleted by a timer, which would keep Jest running.
+afterEach(clearSharedFiles);
 
 async function openAsSubscriber(url) {
   store.getSubscriptions.mockImplementationOnce(async () => {
