@@ -1,6 +1,7 @@
 import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
 
+import { RestoreButton } from "@/components/export/RestoreButton";
 import { ChoiceField } from "@/components/form/Fields";
 import { SaveButton } from "@/components/form/FormScreen";
 import { type Form, useSchemaForm } from "@/components/form/useSchemaForm";
@@ -56,6 +57,7 @@ export function OnboardingScreen(): ReactNode {
         <Text color="muted">
           A few answers set your tax rates. There is no account, and they stay on this device, encrypted.
         </Text>
+        <RestoreButton look="link" />
       </Column>
       <PlaceFields form={form} brief />
       <YearField form={form} />

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { NotAdvice } from "@/components/estimate/NotAdvice";
+import { ExportRow } from "@/components/export/ExportRow";
 import { RuledCard } from "@/components/ui/Card";
 import { Section } from "@/components/ui/Layout";
 import { MenuRow } from "@/components/ui/MenuRow";
@@ -28,6 +29,7 @@ export function MoreScreen(): ReactNode {
       </Section>
       <Section label="The app">
         <RuledCard>
+          <ExportRow />
           <MenuRow
             icon="settings-outline"
             title="Settings"

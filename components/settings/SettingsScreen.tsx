@@ -2,7 +2,10 @@ import Constants from "expo-constants";
 import type { ReactNode } from "react";
 
 import { NotAdvice } from "@/components/estimate/NotAdvice";
+import { ExportRow } from "@/components/export/ExportRow";
+import { LockSection } from "@/components/lock/LockSection";
 import { SubscriptionSection } from "@/components/premium/SubscriptionSection";
+import { EraseButton } from "@/components/recovery/EraseButton";
 import { RemindersSection } from "@/components/reminders/RemindersSection";
 import { RuledCard } from "@/components/ui/Card";
 import { Choices, type Option } from "@/components/ui/Choices";
@@ -39,7 +42,16 @@ export function SettingsScreen(): ReactNode {
 
       <RemindersSection />
 
+      <LockSection />
+
       <SubscriptionSection />
+
+      <Section label="Your data">
+        <RuledCard>
+          <ExportRow />
+        </RuledCard>
+        <EraseButton />
+      </Section>
 
       <Section label="About">
         <NotAdvice />

@@ -5,13 +5,14 @@ import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { LockGate } from "@/components/lock/LockGate";
+import { RecoveryScreen } from "@/components/recovery/RecoveryScreen";
 import { Feedback } from "@/components/ui/Feedback";
 import { ICON_FONT } from "@/components/ui/Icon";
-import { Screen } from "@/components/ui/Screen";
-import { LoadError } from "@/components/ui/States";
 import { queryClient } from "@/lib/hooks/query-client";
 import { useOpenDatabase } from "@/lib/hooks/useDatabase";
 import { useDayChange } from "@/lib/hooks/useDayChange";
+import { useSharedFileCleanup } from "@/lib/hooks/useExports";
 import { useReminderSync } from "@/lib/hooks/useReminderSync";
 import { useColors } from "@/lib/theme/theme";
 import { FONT_FILES } from "@/lib/theme/type";
@@ -29,21 +30,16 @@ function OpenedApp(): ReactNode {
   const isReady = (fontsLoaded || fontError !== null) && !database.isPending;
   useDayChange();
   useReminderSync();
+  useSharedFileCleanup();
   useEffect(() => {
     if (isReady) void SplashScreen.hideAsync();
   }, [isReady]);
 
   if (!isReady) return null;
   return (
-    <Feedback>
-      {database.isError ? (
-        <Screen title="Gig Tax Set Aside" kind="lone">
-          <LoadError error={database.error} onRetry={database.refetch} />
-        </Screen>
-      ) : (
-        <ScreenStack />
-      )}
-    </Feedback>
+    <LockGate>
+      <Feedback>{database.isError ? <RecoveryScreen error={database.error} /> : <ScreenStack />}</Feedback>
+    </LockGate>
   );
 }
 

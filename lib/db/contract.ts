@@ -44,6 +44,8 @@ export interface Database {
   readPage(filter: EntryFilter, cursor?: string): Promise<EntryPage>;
   /** Oldest first. */
   readEntries(filter: EntryFilter, onProgress?: OnProgress): Promise<Entry[]>;
+  /** The setup and every entry, as of one moment. */
+  readRecords(onProgress?: OnProgress): Promise<Records>;
   /** Replaces all records in one transaction, and keeps the device state. */
   replaceAll(records: Records, onProgress?: OnProgress): Promise<Snapshot>;
 }

@@ -53,7 +53,8 @@ async function start(prepare: (sqlite: Sqlite) => Promise<Loaded>): Promise<Data
     current = { sqlite, database: databaseOf(...(await prepare(sqlite)), enqueue) };
     return current.database;
   } catch (error) {
-    await sqlite.close();
+    // The first failure is the one to report.
+    await sqlite.close().catch(() => {});
     return failStorage(error);
   }
 }
@@ -83,21 +84,26 @@ export function eraseDatabase(): Promise<void> {
   });
 }
 
-/** Puts `records` in place of a database that will not open. The old rows stay until the new ones are all written. */
-export function rebuildDatabase(records: Records, onProgress?: OnProgress): Promise<Database> {
-  const rebuild = async (sqlite: Sqlite): Promise<Loaded> => {
+/** The old rows stay until the new ones are all written, unless the file's own structure is broken. */
+async function rebuild(records: Records, onProgress?: OnProgress): Promise<void> {
+  const prepare = async (sqlite: Sqlite): Promise<Loaded> => {
     const cipher = (await storedCipher().catch(() => null)) ?? (await newCipher());
     return create(sqlite, cipher, records, onProgress);
   };
-  return enqueue(async () => {
-    await stop();
-    try {
-      return await start(rebuild);
-    } catch (error) {
-      // SQLite cannot write to a file whose own structure is broken.
-      if ((error as StorageError).problem !== "damaged") throw error;
-      await deleteFile();
-      return start(rebuild);
-    }
+  await stop();
+  await start(prepare).catch(async (error: StorageError) => {
+    if (error.problem !== "damaged") throw error;
+    await deleteFile();
+    await start(prepare);
   });
+}
+
+/** Puts `records` in place of what is stored, even when that cannot be read. Call `openDatabase` again afterward. */
+export async function restoreDatabase(records: Records, onProgress?: OnProgress): Promise<void> {
+  try {
+    if (current) return void (await current.database.replaceAll(records, onProgress));
+  } catch (error) {
+    if ((error as StorageError).problem !== "damaged") throw error;
+  }
+  await enqueue(() => rebuild(records, onProgress));
 }

@@ -27,6 +27,12 @@ export function database(): Promise<Database> {
   return queryClient.ensureQueryData(databaseQuery);
 }
 
+/** After an erase or a restore, which can leave a different database behind. */
+export async function reloadDatabase(): Promise<void> {
+  await queryClient.refetchQueries(databaseQuery);
+  void queryClient.invalidateQueries({ queryKey: [ENTRIES_KEY] });
+}
+
 /** Shows newly stored data on every screen. */
 export function showStored(snapshot: Snapshot): void {
   publish(snapshot);
