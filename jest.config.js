@@ -6,7 +6,8 @@ const shared = {
   modulePathIgnorePatterns: ["<rootDir>/dist"],
 };
 
-const PURE_TESTS = "<rootDir>/{lib/services,lib/db/backup,data,scripts}/**/__tests__/**/*.test.ts";
+/** Their tests need no phone, and run once. */
+const PURE_FOLDERS = ["lib/services", "lib/db/backup", "data", "scripts"].map((folder) => `<rootDir>/${folder}/`);
 
 /** `test-support/native/sqlite.ts` stands in for `expo-sqlite`, and so on for each file there. */
 const standIns = readdirSync(`${__dirname}/test-support/native`).map((file) => parse(file).name);
@@ -16,7 +17,8 @@ const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ["<rootDir>/**/__tests__/**/*.test.{ts,tsx}", `!${PURE_TESTS}`],
+  testMatch: ["<rootDir>/**/__tests__/**/*.test.{ts,tsx}"],
+  testPathIgnorePatterns: ["/node_modules/", ...PURE_FOLDERS],
   setupFilesAfterEnv: ["<rootDir>/test-support/phone-setup.ts"],
   moduleNameMapper: {
     ...shared.moduleNameMapper,
@@ -35,7 +37,7 @@ module.exports = {
     {
       ...shared,
       displayName: "engine",
-      testMatch: [PURE_TESTS],
+      testMatch: PURE_FOLDERS.map((folder) => `${folder}**/__tests__/**/*.test.ts`),
       transformIgnorePatterns: ["node_modules/(?!text-readability|syllable)"],
     },
     phone("ios"),

@@ -5,13 +5,18 @@ import { getMockContext } from "expo-router/testing-library";
 import { AppState } from "react-native";
 
 import { closeDatabase } from "@/lib/db/open";
+import { clearSharedFiles } from "@/lib/device/share";
 import { queryClient } from "@/lib/hooks/query-client";
 import { useCurrent } from "@/lib/store/current";
 import { useFeedback } from "@/lib/store/feedback";
+import { useLock } from "@/lib/store/lock";
 
 import { freshDatabase } from "./storage";
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// On Android a shared file waits on a timer, which would keep Jest running.
+afterAll(clearSharedFiles);
 
 const appStateListeners = new Set();
 
@@ -21,12 +26,11 @@ function listenToAppState(type, listener) {
   return subscription;
 }
 
-/** Tells the app that it is now "active", "inactive" or "background", or, on Android, of a "blur" or "focus". */
+/** Tells the app that it is now "active", "inactive" or "background". */
 export async function setAppState(state) {
-  const type = state === "blur" || state === "focus" ? state : "change";
-  if (type === "change") AppState.currentState = state;
+  AppState.currentState = state;
   await act(async () => {
-    for (const subscription of [...appStateListeners]) if (subscription.type === type) subscription.listener(state);
+    for (const subscription of [...appStateListeners]) if (subscription.type === "change") subscription.listener(state);
   });
 }
 
@@ -41,7 +45,7 @@ export function setToday(day) {
 export async function launchApp({ url = "/", today = "2027-01-06" } = {}) {
   await closeDatabase();
   queryClient.clear();
-  for (const store of [useCurrent, useFeedback]) store.setState(store.getInitialState());
+  for (const store of [useCurrent, useFeedback, useLock]) store.setState(store.getInitialState());
   AppState.currentState = "active";
   AppState.addEventListener.mockImplementation(listenToAppState);
   setToday(today);
@@ -68,7 +72,8 @@ export async function renderApp({ records, device, ...options } = {}) {
 /** Waits for a control, then presses it. */
 export async function press(name, role = "button") {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  // A handler that waits for a dialog or a prompt must not hold up the test that will answer it.
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function typeInto(label, text) {

@@ -23,7 +23,3 @@ export async function reopenDatabase() {
   await closeDatabase();
   return openDatabase();
 }
-
-export async function recordsIn(database) {
-  return { setup: database.snapshot().setup, entries: await database.readEntries({}) };
-}

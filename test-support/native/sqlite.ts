@@ -15,7 +15,8 @@ export const disk = {
 
   /** The file as the next launch would find it. Closing the connection drops what was not committed. */
   cutPower() {
-    if (connection) file = connection.export();
+    // sql.js cannot export a file that is not a database, and then no statement can have changed it.
+    if (connection && isReadable(connection)) file = connection.export();
     connection?.close();
     connection = null;
     return file;
@@ -31,6 +32,14 @@ export const disk = {
     return rowsOf(await connect(), source, params);
   },
 };
+
+function isReadable(database) {
+  try {
+    return database.exec("SELECT count(*) FROM sqlite_master").length > 0;
+  } catch {
+    return false;
+  }
+}
 
 async function connect() {
   const { Database } = await ready;
