@@ -3,6 +3,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { launchApp, press, renderApp, setAppState, setToday } from "@/test-support/app";
+import { biometrics } from "@/test-support/native/local-authentication";
 import { deliverDue, phone, resetPhone, tap } from "@/test-support/native/notifications";
 import { monthly } from "@/test-support/payments";
 import { makeRecords } from "@/test-support/records";
@@ -48,6 +49,17 @@ test("a refusal shows the Settings link, and reminders start by themselves once 
 test("a tap opens that payment from a cold start", async () => {
   tap(await firstReminder());
   await launchApp({ today: "2027-01-08" });
+  expect(await screen.findByRole("heading", { name: "January 15 payment" })).toBeOnTheScreen();
+});
+
+test("a tap waits behind the lock, and shows that payment once it is opened", async () => {
+  tap(await firstReminder({ device: { biometricLock: true } }));
+  biometrics.reset();
+  await launchApp({ today: "2027-01-08" });
+  await waitFor(() => expect(biometrics.answer).not.toBeNull());
+  expect(screen.queryAllByText(/\$\d/)).toEqual([]);
+
+  await act(async () => biometrics.answer({ success: true }));
   expect(await screen.findByRole("heading", { name: "January 15 payment" })).toBeOnTheScreen();
 });
 
