@@ -11,7 +11,13 @@ export const id = z.string("some text").min(1, "some text");
 
 export const flag = z.boolean("true or false");
 
-export const instant = z.iso.datetime({ offset: true, error: "a time like 2026-04-15T09:30:00Z" });
+const INSTANT = "a time like 2026-04-15T09:30:00Z";
+
+/** A space for the T, or an offset with no colon, means the same instant. */
+export const instant = z
+  .string(INSTANT)
+  .transform((typed) => typed.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))
+  .pipe(z.iso.datetime({ offset: true, error: INSTANT }));
 
 export const day = z.iso
   .date({ error: "a real date like 2026-04-15", abort: true })

@@ -73,3 +73,8 @@ test("built-in categories are added, and a lock or subscription in the file is i
   expect(backup).toEqual(read(TEXT));
   expect(backup.records.setup.categories).toEqual([expect.objectContaining({ id: "bags" }), ...BUILT_IN_CATEGORIES]);
 });
+
+test("an instant may have a space for its T, and an offset with no colon", () => {
+  const text = edited((f) => (f.exportedAt = "2027-01-06 13:00:00-0500"));
+  expect(read(text).exportedAt).toBe("2027-01-06T13:00:00-05:00");
+});
