@@ -51,5 +51,18 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ["components/**/*.tsx"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > JSXExpressionContainer > Literal",
+          message: "A phone can draw text only inside <Text>.",
+        },
+      ],
+    },
+  },
   { files: ["*.js", "**/*.mjs"], languageOptions: { globals: { __dirname: "readonly" } } },
 ]);

@@ -69,13 +69,15 @@ test("someone two payments behind sees what gets them level, and catches up", as
   await expect(button(page, /^April 15, 2026, January to March 2026, Paid$/)).toBeVisible();
   await expect(button(page, /^June 15, 2026, .*Behind/)).toBeVisible();
   await expect(button(page, /^September 15, 2026, .*Behind/)).toBeVisible();
+  await expect(bill(page)).toHaveText("$6,457.46");
+  await expect(text(page, "Next: $3,217.83 by January 15.")).toBeVisible();
   await expect(button(page, "Behind, pay now, $6,457.46")).toBeVisible();
   await expect(button(page, "Together, by January 15, $9,675.29")).toBeVisible();
   await button(page, "Each week until then, $645.02").click();
   await expect(text(page, "full weeks left")).toBeVisible();
   await expect(text(page, /penalty/i)).toHaveCount(0);
 
-  await recordPayment(page, { Amount: "6457.46" });
+  await recordPayment(page);
   await expect(button(page, /^June 15, 2026, .*Paid late/)).toBeVisible();
   await expect(text(page, "You are not behind")).toBeVisible();
   await expect(bill(page)).toHaveText("$3,217.83");

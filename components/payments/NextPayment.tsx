@@ -35,7 +35,6 @@ function Banner({ bill }: { bill: Bill }): ReactNode {
   const isOtherYear = taxYear !== useSnapshot().setup.activeTaxYear;
   return (
     <>
-      {" "}
       <Edged color={isUrgent ? "danger" : "gold"}>
         <RuledCard>
           <DateBlockRow

@@ -20,7 +20,7 @@ export function ToolsScreen(): ReactNode {
         <MenuRow
           icon="trending-up-outline"
           title="Simulator"
-          hint="See what you would keep from more work"
+          hint="What more work would leave you"
           onPress={() => router.navigate("/simulator")}
         />
         <MenuRow

@@ -1,4 +1,5 @@
 // Sentences that go with the amounts.
+import { formatMonthDay } from "../calendar";
 import type { Estimate } from "../estimate/estimate";
 import { formatMoney, formatMoneyShort } from "../money";
 import type { Bill } from "./bill";
@@ -39,8 +40,10 @@ export interface Remark {
 }
 
 /** Why a bill is what it is, where that would surprise. The estimate is that of the bill's year. */
-export function billRemarks({ total, earlier, isOptional, mayBePaid }: Bill, { lines, outlook }: Estimate): Remark[] {
+export function billRemarks(bill: Bill, { lines, outlook }: Estimate): Remark[] {
+  const { total, earlier, isOptional, mayBePaid, following } = bill;
   if (!total) return [];
+  const next = following && `Next: ${formatMoney(following.remaining ?? 0)} by ${formatMonthDay(following.dueOn)}.`;
   const reason = outlook.isScaled ? ", since it assumes a full year at your pace" : "";
   const fromEarlier = `It includes ${formatMoney(earlier)} from earlier dates`;
   return [
@@ -53,6 +56,7 @@ export function billRemarks({ total, earlier, isOptional, mayBePaid }: Bill, { l
       brief: "Already paid some? Record it.",
       full: "Already paid some of this? Record it, and the amount goes down.",
     },
+    next !== undefined && { brief: next, full: next },
     isOptional && { brief: "It may not be required.", full: "It may not be required: see the note below." },
   ].filter((remark) => remark !== false);
 }

@@ -1,4 +1,4 @@
-import type { Day } from "../calendar";
+import { type Day, daysBetween } from "../calendar";
 import { type Cents, sum } from "../money";
 import { GOVERNMENTS } from "../records/setup";
 import { type Deadline, deadlinesOf } from "./deadlines";
@@ -18,6 +18,8 @@ export interface Bill {
   isOptional: boolean;
   /** It is behind with a government that has no payment recorded, so the user may have paid before using the app. */
   mayBePaid: boolean;
+  /** The next unpaid date, when this bill is only for what is behind. */
+  following?: Deadline;
 }
 
 export function billFor(installments: readonly Installment[], deadline: Deadline, today: Day): Bill {
@@ -38,13 +40,20 @@ export function billFor(installments: readonly Installment[], deadline: Deadline
   };
 }
 
-/** The year's next unpaid date or, with none to come, its last one that is behind. Null when the year is settled. */
+/** What is behind joins the next payment only when that is this close. Any later, and it should not wait. */
+const JOIN_WITHIN_DAYS = 14;
+
+/** What to pay next for the year: what is behind, or its next unpaid date, or the two together. Null when it is settled. */
 export function currentBill(installments: readonly Installment[], today: Day): Bill | null {
   const deadlines = deadlinesOf(installments);
   const coming = deadlines.filter(({ dueOn, withReturn, remaining }) => dueOn >= today && (!withReturn || remaining));
-  const deadline =
-    coming.find(({ remaining }) => remaining !== 0) ??
-    deadlines.filter(({ status }) => status === "behind").at(-1) ??
-    coming.find(({ status, periodEnded }) => status === "nothingDue" && !periodEnded);
+  const next = coming.find(({ remaining }) => remaining !== 0);
+  const missed = deadlines.filter(({ status }) => status === "behind").at(-1);
+  const overdue = missed && billFor(installments, missed, today);
+  if (overdue && !next) return overdue;
+  if (overdue && next && !overdue.isOptional && daysBetween(today, next.dueOn) > JOIN_WITHIN_DAYS)
+    return { ...overdue, following: next };
+
+  const deadline = next ?? coming.find(({ status, periodEnded }) => status === "nothingDue" && !periodEnded);
   return deadline ? billFor(installments, deadline, today) : null;
 }

@@ -26,6 +26,14 @@ test("an unpaid year stays live until its return is due", () => {
   expect(billsOf(books, "2027-04-16")).toEqual([["2027-06-15", null]]);
 });
 
+test("what is behind is asked for now, and joins the next payment only in the two weeks before it", () => {
+  const books = makeBooks({ earnings: monthly(3000) });
+  const [overdue] = liveBills(books, "2026-12-31");
+  expect([overdue.deadline.dueOn, overdue.following.dueOn]).toEqual(["2026-09-15", "2027-01-15"]);
+  expect(overdue.total + overdue.following.remaining).toBe(692_144);
+  expect(billsOf(books, "2027-01-01")[0]).toEqual(["2027-01-15", 692_144]);
+});
+
 test("a paid year gives way to the next", () => {
   expect(billsOf(paidUp, "2026-12-20")).toEqual([["2027-04-15", null]]);
   expect(yearInFocus(paidUp, "2027-02-01")).toBe(2027);

@@ -50,7 +50,7 @@ test("catch-up, the dates marked behind and the bill all agree", () => {
     const level = wayToLevel(records, installments, lines.catchUp);
     const bill = currentBill(installments, records.today);
     expect(lines.catchUp.result.value).toBe(behind);
-    expect(bill?.total ?? 0).toBe(level ? level.together.result.value : behind);
+    expect((bill?.total ?? 0) + (bill?.following?.remaining ?? 0)).toBe(level ? level.together.result.value : behind);
     expect(sum(bill?.parts.map(({ amount }) => amount) ?? [])).toBe(bill?.total ?? 0);
   });
 });
