@@ -30,7 +30,7 @@ async function estimateText(page) {
   return page.getByRole("main").filter({ visible: true }).innerText();
 }
 
-test("acceptance check 10: a backup restored on a clean install gives identical totals", async ({ page, browser }) => {
+test("check 10: a backup restored on a clean install gives identical totals", async ({ page, browser }) => {
   await onboard(page, { state: "Maryland", county: "Montgomery" });
   await logEarning(page, { pay: "9,412.50", tips: "63.25", hours: 7.5, platform: "Café, Inc." });
   await logCost(page, "Expense", { Amount: "23.99" }, "Supplies");

@@ -8,6 +8,7 @@ import {
   logEarning,
   onboard,
   openApp,
+  openEstimate,
   openTab,
   pick,
   radio,
@@ -16,8 +17,6 @@ import {
   test,
   text,
 } from "./support";
-
-const openEstimate = (page) => button(page, /^Set aside for taxes/).click();
 
 test("checks 1 and 2: $1,000 in Texas owes $141.30, shown step by step, and is still there after a reload", async ({
   page,

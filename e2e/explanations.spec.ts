@@ -2,16 +2,18 @@ import { readFileSync } from "node:fs";
 
 import {
   addJob,
+  back,
   button,
+  enlargeText,
   expect,
   expectNoAxeViolations,
   expectNothingCutOff,
   logCost,
   logEarning,
   onboard,
+  openEstimate,
   test,
   text,
-  enlargeText,
 } from "./support";
 
 const HOUSEHOLDS = {
@@ -30,7 +32,6 @@ const HOUSEHOLDS = {
   },
 };
 
-const openEstimate = (page) => button(page, /^Set aside for taxes/).click();
 const explanations = (page) => page.getByRole("group", { name: /, step by step$/ });
 
 for (const [name, { profile, job }] of Object.entries(HOUSEHOLDS)) {
@@ -80,7 +81,7 @@ test.describe("with one earning and one trip", () => {
     await expect(text(page, "Your 100 miles cut your profit by $76 and your tax by $19.2")).toBeVisible();
     await button(page, "See the trips behind this").click();
     await expect(button(page, /^Trip, 100 mi/)).toBeVisible();
-    for (let back = 0; back < 3; back++) await button(page, "Back").click();
+    for (let screens = 0; screens < 3; screens++) await back(page);
     await expect(button(page, /^Self-employment tax/)).toHaveAttribute("aria-expanded", "true");
   });
 

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 
 import {
+  back,
   button,
   enlargeText,
   expect,
@@ -19,7 +20,6 @@ import {
 
 const bill = (page) => page.getByTestId("bill").filter({ visible: true });
 const nextPayment = (page) => page.getByTestId("next-payment").filter({ visible: true });
-const back = (page) => button(page, "Back").click();
 
 async function chooseMonth(page, label, month) {
   await button(page, new RegExp(`^${label}:`)).click();

@@ -1,5 +1,6 @@
-import { back, openSettings, openTool, resume, setStore, subscribe } from "./premium-support";
+import { openSettings, resume, setStore, subscribe } from "./premium-support";
 import {
+  back,
   button,
   expect,
   expectNoAxeViolations,
@@ -9,6 +10,7 @@ import {
   logEarning,
   onboard,
   openTab,
+  openTool,
   radio,
   save,
   setAside,
@@ -21,7 +23,7 @@ const unreachable = (page) => text(page, "Can't reach the store");
 
 test.beforeEach(({ page }) => onboard(page, { year: "2027" }));
 
-test("acceptance check 7: on the free tier, PDF export opens the paywall", async ({ page }) => {
+test("check 7: on the free tier, PDF export opens the paywall", async ({ page }) => {
   await openTool(page, "Filing PDF");
   await expect(radio(page, /^Yearly.*\$39\.99 a year/)).toBeChecked();
   await expect(radio(page, /^Monthly.*\$4\.99 a month/)).toBeVisible();

@@ -1,19 +1,12 @@
 import { TEST_STORE_KEY } from "@/lib/device/billing/test-store-state";
 
-import { button, expect, openTab, text } from "./support";
+import { button, expect, openTab, openTool, text } from "./support";
 
 /** Replaces what the test store holds and how it behaves. */
 export const setStore = (page, state) =>
   page.evaluate(([key, json]) => localStorage.setItem(key, json), [TEST_STORE_KEY, JSON.stringify(state)]);
 
 export const resume = (page) => page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
-
-export const back = (page) => button(page, "Back").click();
-
-export async function openTool(page, name) {
-  await openTab(page, "Tools");
-  await button(page, new RegExp(`^${name}`)).click();
-}
 
 /** Buys the yearly plan from the test store, and ends on Home. */
 export async function subscribe(page) {

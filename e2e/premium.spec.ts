@@ -2,9 +2,10 @@ import { mileageLog } from "@/lib/services/premium/mileage-log";
 import { filingDocument } from "@/lib/services/premium/pdf/document";
 import { busyDriverYear } from "@/test-support/busy-driver";
 
-import { back, openTool, subscribe } from "./premium-support";
+import { subscribe } from "./premium-support";
 import {
   addJob,
+  back,
   button,
   enlargeText,
   expect,
@@ -16,6 +17,7 @@ import {
   logEarning,
   onboard,
   openTab,
+  openTool,
   radio,
   save,
   test,
@@ -24,7 +26,7 @@ import {
 
 const TRIP = { Miles: 12, "Business purpose": "Deliveries", Start: "Home", End: "Downtown" };
 
-test("acceptance check 8: in Premium, a trip without a purpose gets a field error", async ({ page }) => {
+test("check 8: in Premium, a trip without a purpose gets a field error", async ({ page }) => {
   await onboard(page, { year: "2027" });
   await subscribe(page);
   await button(page, "Log an entry").last().click();
@@ -37,7 +39,7 @@ test("acceptance check 8: in Premium, a trip without a purpose gets a field erro
   await save(page);
 });
 
-test("acceptance check 9: last year's $4,000 against a projected $10,000 gives $4,000", async ({ page }) => {
+test("check 9: last year's $4,000 against a projected $10,000 gives $4,000", async ({ page }) => {
   await onboard(page, { today: "2027-10-19", fields: { "Total tax": 4000, AGI: "60,000" } });
   await subscribe(page);
   await logEarning(page, { pay: "38,756.77" });

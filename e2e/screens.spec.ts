@@ -1,9 +1,10 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { parse } from "node:path";
 
-import { back, subscribe } from "./premium-support";
+import { subscribe } from "./premium-support";
 import {
   addJob,
+  back,
   button,
   enlargeText,
   expect,

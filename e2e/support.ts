@@ -28,6 +28,14 @@ export const text = (page, words) => page.getByText(words).filter({ visible: tru
 export const setAside = (page) => page.getByTestId("set-aside");
 export const openTab = (page, name) => page.getByRole("tab", { name }).click();
 
+export const back = (page) => button(page, "Back").click();
+export const openEstimate = (page) => button(page, /^Set aside for taxes/).click();
+
+export async function openTool(page, name) {
+  await openTab(page, "Tools");
+  await button(page, new RegExp(`^${name}`)).click();
+}
+
 /** Opens the app at noon on `today`. The clock then runs on by itself. */
 export async function openApp(page, today = "2027-01-06") {
   await page.clock.setSystemTime(`${today}T12:00:00-06:00`);

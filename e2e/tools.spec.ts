@@ -1,9 +1,4 @@
-import { button, expect, fill, logEarning, onboard, openTab, radio, save, setAside, test, text } from "./support";
-
-async function openTool(page, name) {
-  await openTab(page, "Tools");
-  await button(page, new RegExp(name)).click();
-}
+import { button, expect, fill, logEarning, onboard, openTool, radio, save, setAside, test, text } from "./support";
 
 test("check 3: the Simulator's change is the new estimate less the old one, and nothing is saved", async ({ page }) => {
   await onboard(page);

@@ -37,7 +37,7 @@ async function renderUnlocked(url) {
 
 beforeEach(() => biometrics.reset());
 
-test("acceptance check 11: with the lock on, backgrounding and reopening shows the Lock screen", async () => {
+test("check 11: with the lock on, backgrounding and reopening shows the Lock screen", async () => {
   await renderApp({ records, url: "/settings" });
   await screen.findByRole("switch", { name: /App lock/, disabled: false });
   await press(/App lock/, "switch");
