@@ -7,13 +7,16 @@ import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import type { LongJob } from "@/lib/hooks/useLongJob";
 
-type Props = Pick<ComponentProps<typeof Button>, "label" | "icon" | "look"> & { job: LongJob; failure: string };
+interface StatusProps {
+  job: LongJob;
+  /** The title over the reason for a failure. */
+  failure: string;
+}
 
-/** Starts a job, and shows its progress or why it failed. */
-export function JobButton({ job: { start, progress, problem }, failure, ...button }: Props): ReactNode {
+/** A job's progress, or why it failed. */
+export function JobStatus({ job: { progress, problem }, failure }: StatusProps): ReactNode {
   return (
     <>
-      <Button {...button} busy={progress !== null} onPress={start} />
       {progress && (
         <Column gap={6} accessible role="progressbar" aria-label={progress.label} aria-valuenow={progress.percent}>
           <Bar parts={[{ size: progress.percent, color: "gold" }]} whole={100} height={6} />
@@ -23,6 +26,19 @@ export function JobButton({ job: { start, progress, problem }, failure, ...butto
         </Column>
       )}
       {problem !== null && <Notice isError title={failure} text={problem} />}
+    </>
+  );
+}
+
+export function JobButton({
+  job,
+  failure,
+  ...button
+}: StatusProps & Pick<ComponentProps<typeof Button>, "label" | "icon" | "look">): ReactNode {
+  return (
+    <>
+      <Button {...button} busy={job.progress !== null} onPress={job.start} />
+      <JobStatus job={job} failure={failure} />
     </>
   );
 }

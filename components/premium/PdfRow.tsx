@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Bar } from "@/components/ui/Bar";
+import { JobStatus } from "@/components/export/JobButton";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { useEstimate } from "@/lib/hooks/useCurrent";
 import { useFilingPdf } from "@/lib/hooks/useFilingRecords";
@@ -10,16 +10,16 @@ import { FEATURES } from "./features";
 
 export function PdfRow(): ReactNode {
   const { isPremium, openPaywall } = usePremium();
-  const { share, progress } = useFilingPdf();
+  const job = useFilingPdf();
   const { icon, title, hint } = FEATURES.pdf;
   return (
     <MenuRow
       icon={icon}
       title={`${title} for ${useEstimate().records.taxYear}`}
-      hint={progress === null ? hint : `Making the PDF: ${Math.round(progress * 100)}%`}
-      extra={progress !== null && <Bar whole={1} parts={[{ size: progress, color: "gold" }]} />}
+      hint={hint}
+      extra={<JobStatus job={job} failure="No PDF was made" />}
       locked={!isPremium}
-      onPress={isPremium ? share : openPaywall}
+      onPress={isPremium ? job.start : openPaywall}
     />
   );
 }

@@ -6,7 +6,7 @@ import type { MonthSummary } from "@/lib/services/records/summary";
 import { StorageError } from "./errors";
 import type { Vault } from "./vault";
 
-export const CHUNK_SIZE = 100;
+const CHUNK_SIZE = 100;
 
 /** What is known about a chunk without opening it. */
 export interface Chunk {

@@ -7,7 +7,7 @@ import type { EntryFilter, EntryPage, OnProgress } from "./contract";
 import type { StoredMonths } from "./state";
 import type { Vault } from "./vault";
 
-export const PAGE_SIZE = 50;
+const PAGE_SIZE = 50;
 
 const overlaps = ({ from, to }: EntryFilter, first: Day, last: Day): boolean =>
   (from === undefined || from <= last) && (to === undefined || first <= to);

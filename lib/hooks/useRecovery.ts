@@ -9,8 +9,6 @@ import { usePreferences } from "@/lib/store/preferences";
 
 import { reloadDatabase } from "./useDatabase";
 
-export type { StorageProblem };
-
 /** Null for a failure that did not come from storage. */
 export const storageProblemOf = (error: Error): StorageProblem | null =>
   error instanceof StorageError ? error.problem : null;

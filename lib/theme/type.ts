@@ -5,7 +5,7 @@ import { Platform, type TextStyle } from "react-native";
 
 export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_800ExtraBold };
 
-export const FONTS = { regular: "Inter_400Regular", strong: "Inter_600SemiBold", heavy: "Inter_800ExtraBold" } as const;
+const FONTS = { regular: "Inter_400Regular", strong: "Inter_600SemiBold", heavy: "Inter_800ExtraBold" } as const;
 
 /** Phones scale points by the user's text size. A browser scales only rem, so the web build uses that. */
 function scalable(points: number, maxScale: number): number {

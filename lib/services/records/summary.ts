@@ -33,7 +33,7 @@ export const NO_TOTALS: Totals = { entries: 0, pay: 0, tips: 0, timedGross: 0, h
 /** Hours and miles are added in whole thousandths, so that the order of entries cannot change a total. */
 const addQuantities = (a: number, b: number): number => (Math.round(a * 1000) + Math.round(b * 1000)) / 1000;
 
-export function addTotals(a: Totals, b: Totals): Totals {
+function addTotals(a: Totals, b: Totals): Totals {
   return {
     entries: a.entries + b.entries,
     pay: a.pay + b.pay,
