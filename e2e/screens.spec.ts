@@ -100,6 +100,15 @@ test.describe("in both themes, at 320 px, at 200% text and at tablet width, noth
   });
 });
 
+test("the keyboard never lands in a tab that is hidden", async ({ page }) => {
+  await onboard(page);
+  await openTab(page, "More");
+  for (let presses = 0; presses < 20; presses++) {
+    await page.keyboard.press("Tab");
+    await expect(page.locator('[aria-hidden="true"] :focus')).toHaveCount(0);
+  }
+});
+
 test("check 12: with the network off, every screen works, and no request leaves the app", async ({ page, context }) => {
   await fillTwoYears(page);
   await context.setOffline(true);
