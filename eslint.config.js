@@ -64,5 +64,5 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ["*.js", "**/*.mjs"], languageOptions: { globals: { __dirname: "readonly" } } },
+  { files: ["*.js", "scripts/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
 ]);

@@ -2,6 +2,11 @@ const { join } = require("node:path");
 
 const { getDefaultConfig } = require("expo/metro-config");
 
+const { ALL_ICONS, USED_ICONS, writeUsedIcons } = require("./scripts/subset-icons");
+
+// Without this, expo-router adds a 976 kB icon font to Android for native tabs, which the app does not use.
+process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = "1";
+
 const config = getDefaultConfig(__dirname);
 
 // expo-sqlite's web build loads SQLite as WebAssembly.
@@ -18,7 +23,10 @@ const TEST_STORE = join(__dirname, "lib/device/billing/test-store.ts");
 config.resolver.resolveRequest = (context, name, platform) => {
   const resolved = context.resolveRequest(context, name, platform);
   const usesTestStore = context.dev || process.env.EXPO_PUBLIC_TEST_STORE === "1";
-  return usesTestStore && resolved.filePath === REAL_STORE ? { ...resolved, filePath: TEST_STORE } : resolved;
+  if (usesTestStore && resolved.filePath === REAL_STORE) return { ...resolved, filePath: TEST_STORE };
+  // Development keeps the whole icon font, so that a new icon shows without a restart.
+  if (!context.dev && resolved.filePaths?.[0] === ALL_ICONS) return { ...resolved, filePaths: [USED_ICONS] };
+  return resolved;
 };
 
-module.exports = config;
+module.exports = writeUsedIcons().then(() => config);

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import type { ColorName } from "@/lib/theme/palette";
 import { useColors } from "@/lib/theme/theme";
 
+/** Write a name out whole, since a release ships only the icons that `scripts/subset-icons.js` finds. */
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 export const ICON_FONT = Ionicons.font;
