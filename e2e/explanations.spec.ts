@@ -12,6 +12,7 @@ import {
   logEarning,
   onboard,
   openEstimate,
+  openTab,
   test,
   text,
 } from "./support";
@@ -83,6 +84,14 @@ test.describe("with one earning and one trip", () => {
     await expect(button(page, /^Trip, 100 mi/)).toBeVisible();
     for (let screens = 0; screens < 3; screens++) await back(page);
     await expect(button(page, /^Self-employment tax/)).toHaveAttribute("aria-expanded", "true");
+  });
+
+  test("a figure that is only in a sentence opens too", async ({ page }) => {
+    await openTab(page, "Payments");
+    await button(page, /^IRS, due so far/).click();
+    await button(page, /^Open tax for the year/).click();
+    await button(page, /^Open full-year profit/).click();
+    await expect(text(page, "August 31 is day 243 of the year.")).toBeVisible();
   });
 
   test("a tax word opens its meaning, and a switch saves what it promised", async ({ page }) => {

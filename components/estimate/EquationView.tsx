@@ -27,7 +27,7 @@ function Line({ name, text, link, isResult }: LedgerLine & { isResult: boolean }
     </View>
   );
   return link ? (
-    <Tap aria-label={`Open ${link.label}`} onPress={() => openCalculation(link.from)}>
+    <Tap aria-label={link.label} onPress={() => openCalculation(link.from)}>
       {content}
     </Tap>
   ) : (

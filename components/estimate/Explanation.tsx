@@ -9,26 +9,18 @@ import { Text } from "@/components/ui/Text";
 import { useEstimate } from "@/lib/hooks/useCurrent";
 import { lineOf, lineWithNotes } from "@/lib/services/estimate/line-notes";
 import type { Calculation } from "@/lib/services/steps/calculation";
-import { markdownWriter } from "@/lib/services/steps/markdown";
+import { explanationMarkdown, type ExplanationMarkdown } from "@/lib/services/steps/markdown";
 import { printFigure } from "@/lib/services/steps/print";
 import { themedStyles } from "@/lib/theme/theme";
 
-import { Prose } from "./Prose";
+import { Prose, ProseLinks } from "./Prose";
 import { StepView } from "./StepView";
 
-interface Markdowns {
-  summary: string;
-  steps: string[];
-  notes: string[];
-}
-
-function useMarkdown(calculation: Calculation): Markdowns {
+function useMarkdown(calculation: Calculation): ExplanationMarkdown {
   const estimate = useEstimate();
   return useMemo(() => {
     const line = lineOf(estimate, calculation);
-    const { summary, steps, notes = [] } = line ? lineWithNotes(estimate, line) : calculation;
-    const write = markdownWriter();
-    return { summary: write(summary), steps: steps.map(({ text }) => write(text)), notes: notes.map(write) };
+    return explanationMarkdown(line ? lineWithNotes(estimate, line) : calculation);
   }, [estimate, calculation]);
 }
 
@@ -38,37 +30,39 @@ export function Explanation({ calculation }: { calculation: Calculation }): Reac
   const markdown = useMarkdown(calculation);
   const { title, steps, result, source, entries } = calculation;
   return (
-    <Column gap={16} role="group" aria-label={`${title}, step by step`}>
-      <Prose markdown={markdown.summary} />
-      {steps.map((step, i) => (
-        <StepView key={i} step={step} number={i + 1} markdown={markdown.steps[i]!} />
-      ))}
-      <Row spread style={styles.result}>
-        <Text variant="strong">{title}</Text>
-        <Text variant="amount" color="accent">
-          {printFigure(result)}
+    <ProseLinks value={markdown.links}>
+      <Column gap={16} role="group" aria-label={`${title}, step by step`}>
+        <Prose markdown={markdown.summary} />
+        {steps.map((step, i) => (
+          <StepView key={i} step={step} number={i + 1} markdown={markdown.steps[i]!} />
+        ))}
+        <Row spread style={styles.result}>
+          <Text variant="strong">{title}</Text>
+          <Text variant="amount" color="accent">
+            {printFigure(result)}
+          </Text>
+        </Row>
+        {markdown.notes.map((note, i) => (
+          <View key={i} style={styles.note}>
+            <Icon name="bulb-outline" color="accent" />
+            <Column fill>
+              <Prose markdown={note} />
+            </Column>
+          </View>
+        ))}
+        {entries && (
+          <Button
+            look="link"
+            icon="list-outline"
+            label={`See the ${entries.kind}s behind this`}
+            onPress={() => router.push({ pathname: "/entries-behind", params: entries })}
+          />
+        )}
+        <Text variant="caption" color="muted">
+          Source: {source}
         </Text>
-      </Row>
-      {markdown.notes.map((note, i) => (
-        <View key={i} style={styles.note}>
-          <Icon name="bulb-outline" color="accent" />
-          <Column fill>
-            <Prose markdown={note} />
-          </Column>
-        </View>
-      ))}
-      {entries && (
-        <Button
-          look="link"
-          icon="list-outline"
-          label={`See the ${entries.kind}s behind this`}
-          onPress={() => router.push({ pathname: "/entries-behind", params: entries })}
-        />
-      )}
-      <Text variant="caption" color="muted">
-        Source: {source}
-      </Text>
-    </Column>
+      </Column>
+    </ProseLinks>
   );
 }
 

@@ -1,31 +1,45 @@
 import { createContext, type ReactNode, use, useState } from "react";
+import { StyleSheet } from "react-native";
 import Markdown, { AstRenderer, MarkdownIt, type RenderRules } from "react-native-markdown-display";
 
 import { Column } from "@/components/ui/Layout";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
-import { GLOSSARY, type GlossaryEntry } from "@/lib/services/steps/glossary";
+import type { GlossaryEntry } from "@/lib/services/steps/glossary";
+import type { ProseLink } from "@/lib/services/steps/markdown";
+
+import { openCalculation } from "./open-calculation";
+
+/** What the links in one explanation's Markdown lead to. */
+export const ProseLinks = createContext<readonly ProseLink[]>([]);
 
 const OpenTerm = createContext<[GlossaryEntry | null, (entry: GlossaryEntry | null) => void]>([null, () => {}]);
 
-function Term({ entry, children }: { entry: GlossaryEntry; children: ReactNode }): ReactNode {
+function Link({ index, children }: { index: number; children: ReactNode }): ReactNode {
+  const link = use(ProseLinks)[index]!;
   const [open, setOpen] = use(OpenTerm);
+  const own =
+    "from" in link
+      ? {
+          "aria-label": link.label,
+          variant: "strong" as const,
+          style: styles.figure,
+          onPress: () => openCalculation(link.from),
+        }
+      : { "aria-expanded": open === link, style: styles.term, onPress: () => setOpen(open === link ? null : link) };
   return (
-    <Text
-      role="button"
-      aria-expanded={open === entry}
-      color="accent"
-      style={TERM_STYLE}
-      onPress={() => setOpen(open === entry ? null : entry)}
-    >
+    <Text role="button" color="accent" {...own}>
       {children}
     </Text>
   );
 }
 
-const TERM_STYLE = { textDecorationLine: "underline", textDecorationStyle: "dotted" } as const;
+const styles = StyleSheet.create({
+  figure: { textDecorationLine: "underline" },
+  term: { textDecorationLine: "underline", textDecorationStyle: "dotted" },
+});
 
-// Only what `markdownWriter` emits is parsed. With the typographer on, "Step 4(c)" would become "Step 4©".
+// Only what `explanationMarkdown` emits is parsed. With the typographer on, "Step 4(c)" would become "Step 4©".
 const parser = MarkdownIt("zero").enable(["backticks", "escape", "link"]);
 
 const rules: RenderRules = {
@@ -39,15 +53,15 @@ const rules: RenderRules = {
     </Text>
   ),
   link: (node, children) => (
-    <Term key={node.key} entry={GLOSSARY[Number(node.attributes.href)]!}>
+    <Link key={node.key} index={Number(node.attributes.href)}>
       {children}
-    </Term>
+    </Link>
   ),
 };
 
 const renderer = new AstRenderer(rules, {});
 
-/** One sentence from `markdownWriter`. A tax word in it opens its meaning underneath. */
+/** One sentence of an explanation. A tax word in it opens its meaning underneath. */
 export function Prose({ markdown }: { markdown: string }): ReactNode {
   const state = useState<GlossaryEntry | null>(null);
   const [open] = state;

@@ -5,7 +5,7 @@ import { Badge } from "@/components/ui/Badge";
 import { Column } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
 import type { Step } from "@/lib/services/steps/calculation";
-import { provisionalFigures } from "@/lib/services/steps/provisional";
+import { provisionalFigures, provisionalRemark } from "@/lib/services/steps/provisional";
 import { themedStyles } from "@/lib/theme/theme";
 
 import { BracketGauge } from "./BracketGauge";
@@ -35,7 +35,7 @@ export function StepView({ step, number, markdown }: { step: Step; number: numbe
             <Column gap={4}>
               <Badge label="Provisional" color="accent" />
               <Text variant="small" color="muted">
-                This uses the last known {provisional.join(" and ")}. The figure for this year may differ.
+                {provisionalRemark(provisional)}
               </Text>
             </Column>
           )}

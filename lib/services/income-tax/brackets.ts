@@ -1,5 +1,6 @@
 import type { BracketRows } from "@/data/schema/parts";
 
+import { formatMoneyShort } from "../money";
 import { minus, plus, type Term, times } from "../steps/arithmetic";
 import type { Bracket } from "../steps/calculation";
 import { dollars, type Figure, percent } from "../steps/figure";
@@ -17,7 +18,8 @@ export function bracketsOf(rows: BracketRows, carried: boolean): Bracket[] {
 function fullBracketTaxes(brackets: readonly Bracket[], reached: number): Term[] {
   return brackets.slice(0, reached).flatMap(({ start, rate }, i) => {
     const end = brackets[i + 1]!.start;
-    return rate.value > 0 ? times({ ...end, value: end.value - start.value, name: "full bracket" }, rate) : [];
+    const name = `${formatMoneyShort(start.value)} to ${formatMoneyShort(end.value)}`;
+    return rate.value > 0 ? times({ ...end, value: end.value - start.value, name }, rate) : [];
   });
 }
 

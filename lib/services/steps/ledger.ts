@@ -2,13 +2,22 @@ import type { Calculation, Equation } from "./calculation";
 import type { Figure } from "./figure";
 import { printFigure, printTokens, type Token, tokensOf } from "./print";
 
+/** The calculation that a figure came from, and how to announce the way to it. */
+export interface FigureLink {
+  from: Calculation;
+  label: string;
+}
+
+export function linkTo(figure: Figure): FigureLink | undefined {
+  return figure.from && { from: figure.from, label: `Open ${figure.name}, ${printFigure(figure)}` };
+}
+
 /** One line of an equation set out like a receipt. */
 export interface LedgerLine {
   name: string;
   /** The figure with its signs: `− $50,400.00)`. */
   text: string;
-  /** The calculation that the figure came from, and how to announce it. */
-  link?: { from: Calculation; label: string };
+  link?: FigureLink;
 }
 
 const isFigure = (token: Token | undefined): token is Figure => typeof token === "object";
@@ -32,11 +41,10 @@ export function ledgerLines(equation: Equation): LedgerLine[] {
 
     const own = tokens.slice(start, end);
     const figures = own.filter(isFigure);
-    const { from, name } = figures[0]!;
     lines.push({
       name: figures.map((figure) => figure.name).join(" × "),
       text: printTokens(own).trim(),
-      link: from && { from, label: `${name}, ${printFigure(figures[0]!)}` },
+      link: linkTo(figures[0]!),
     });
   }
   return lines;

@@ -1,7 +1,7 @@
 import { toDollars } from "../money";
 import type { Calculation, Step } from "./calculation";
 import { printEquation, printFigure, printSentence } from "./print";
-import { provisionalFigures } from "./provisional";
+import { provisionalFigures, provisionalRemark } from "./provisional";
 
 export interface PlainStep {
   heading?: string;
@@ -48,7 +48,7 @@ export function calculationText(calculation: Calculation): string {
     heading && `  ${heading}:`,
     `  ${i + 1}. ${text}`,
     equation && `     ${equation}`,
-    provisional && `     Provisional, from the last known figure: ${provisional.join(", ")}`,
+    provisional && `     Provisional. ${provisionalRemark(provisional)}`,
   ]);
   return [`${title}: ${printFigure(calculation.result)}`, summary, ...stepLines, ...notes, `Source: ${source}`]
     .filter((line) => line !== undefined)
