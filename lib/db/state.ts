@@ -1,7 +1,7 @@
 import { type Month, monthOf } from "@/lib/services/calendar";
+import { groupBy } from "@/lib/services/group-by";
 import type { Records } from "@/lib/services/records/books";
 import type { DeviceState } from "@/lib/services/records/device-state";
-import type { Entry } from "@/lib/services/records/entries";
 import type { Setup } from "@/lib/services/records/setup";
 import { type MonthSummary, mergeSummaries, summarize } from "@/lib/services/records/summary";
 
@@ -49,16 +49,6 @@ export async function writeState(vault: Vault, state: State, before?: State): Pr
   if (months.join() !== monthsBefore?.join()) await vault.write("months", months);
 }
 
-function groupByMonth(entries: readonly Entry[]): Map<Month, Entry[]> {
-  const groups = new Map<Month, Entry[]>();
-  for (const entry of entries) {
-    const group = groups.get(monthOf(entry.date));
-    if (group) group.push(entry);
-    else groups.set(monthOf(entry.date), [entry]);
-  }
-  return groups;
-}
-
 /** Replaces every row. It waits on the database after each chunk, which lets the screen draw. */
 export async function writeRecords(
   vault: Vault,
@@ -69,7 +59,7 @@ export async function writeRecords(
   await vault.clear();
   const months: StoredMonth[] = [];
   let written = 0;
-  for (const [month, own] of groupByMonth(entries)) {
+  for (const [month, own] of groupBy(entries, ({ date }) => monthOf(date))) {
     const chunks: Chunk[] = [];
     const summaries: MonthSummary[] = [];
     for (const part of cutIntoChunks(own)) {

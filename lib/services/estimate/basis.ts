@@ -23,10 +23,12 @@ export interface Basis {
 
 /** The year as projected from `asOf`, which is today or an earlier day. */
 export function outlookAsOf({ records, household, profit, taxes }: Omit<Basis, "outlook">, asOf: Day): Outlook {
-  const projection = project(records, profit, asOf);
+  const { calculation, activity, isScaled } = project(records, profit, asOf);
   return {
-    ...projection,
-    taxes: projection.activity === profit.activity ? taxes : gigTaxes(household, projection.activity),
+    calculation,
+    activity,
+    isScaled,
+    taxes: activity === profit.activity ? taxes : gigTaxes(household, activity),
   };
 }
 

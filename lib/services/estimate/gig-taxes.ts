@@ -20,11 +20,13 @@ export interface GigTaxes extends Record<TaxLine, Calculation> {
   federalReturn: FederalReturn;
 }
 
-export function gigTaxes({ filer, withoutGig, stateAndLocal }: Household, activity: Activity): GigTaxes {
-  const seTax = selfEmploymentTax(filer, activity.profit);
-  const additionalMedicare = additionalMedicareTax(filer, activity.profit, seTax.earnings);
+export function gigTaxes({ filer, withoutGig, stateAndLocal }: Household, { gross, tips, profit }: Activity): GigTaxes {
+  const seTax = selfEmploymentTax(filer, profit);
+  const additionalMedicare = additionalMedicareTax(filer, profit, seTax.earnings);
   const withGig = federalReturn(filer, {
-    ...activity,
+    gross,
+    tips,
+    profit,
     seEarnings: seTax.earnings,
     seTax: cite(seTax),
     additionalMedicare: cite(additionalMedicare),
@@ -32,12 +34,15 @@ export function gigTaxes({ filer, withoutGig, stateAndLocal }: Household, activi
   const federal = federalGigTax(filer, withGig, withoutGig);
   const { state, local, localParts } = stateAndLocal.gigTax(withGig);
 
-  const lines = { seTax, additionalMedicare, federal, state, local };
   const localFor = (government: Government): Figure[] =>
     localParts.filter(({ collector }) => collector === government).map(({ amount }) => amount);
   return {
-    ...lines,
-    total: sum(TAX_LINES.map((line) => lines[line].result.value)),
+    seTax,
+    additionalMedicare,
+    federal,
+    state,
+    local,
+    total: sum([seTax, additionalMedicare, federal, state, local].map(({ result }) => result.value)),
     byGovernment: {
       federal: [cite(seTax), cite(additionalMedicare), cite(federal)],
       state: [cite(state), ...localFor("state")],

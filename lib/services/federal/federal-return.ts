@@ -70,8 +70,7 @@ export function federalReturn(filer: Filer, gig: GigIncome): FederalReturn {
       : say`This is the federal income tax you would owe with no gig work.`,
     source: sourceFor(filer),
   });
-  return {
-    ...calculation,
+  return Object.assign(calculation, {
     gig,
     halfSeTax,
     agi,
@@ -79,7 +78,7 @@ export function federalReturn(filer: Filer, gig: GigIncome): FederalReturn {
     tipsDeduction: tips,
     qbiDeduction: qbi,
     taxableIncome,
-  };
+  });
 }
 
 /** The estimate's federal line: the part of the return's tax that gig profit causes. */

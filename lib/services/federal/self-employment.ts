@@ -2,8 +2,8 @@
 import type { Filer } from "../income-tax/filer";
 import { noProfitNoTax } from "../income-tax/gig-share";
 import { minus, plus, times } from "../steps/arithmetic";
-import type { Calculation } from "../steps/calculation";
-import { dollars, type Figure, money, percent, renamed } from "../steps/figure";
+import { type Calculation, citePart } from "../steps/calculation";
+import { dollars, type Figure, money, percent } from "../steps/figure";
 import { say } from "../steps/sentence";
 import { Worksheet } from "../steps/worksheet";
 import { isCarried } from "./table";
@@ -63,7 +63,7 @@ export function selfEmploymentTax(filer: Filer, profit: Figure): SelfEmploymentT
       summary: say`No boss takes Social Security and Medicare out of gig pay, so you pay them yourself.`,
       source: `Schedule SE (Form 1040), line 12, tax year ${filer.taxYear}`,
     });
-    return { ...calculation, earnings: { ...renamed(earnings, "net earnings"), from: calculation } };
+    return Object.assign(calculation, { earnings: citePart(calculation, earnings, "net earnings") });
   };
   if (profit.value <= 0) return finish(noProfitNoTax(sheet, profit));
 

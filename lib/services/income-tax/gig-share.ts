@@ -30,7 +30,7 @@ function withWagesMarked(steps: readonly Step[], fromWages: Figure): Step[] {
 export function gigShare(sheet: Worksheet, withGig: Working, withoutGig: TaxReturn, otherIncome: Figure): Figure {
   const steps = withWagesMarked(withGig.steps, withoutGig.taxableIncome);
   if (withoutGig.result.value === 0) {
-    const tax = sheet.include({ ...withGig, steps });
+    const tax = sheet.include({ result: withGig.result, steps });
     if (tax.value > 0 && otherIncome.value > 0) {
       sheet.tell(say`Wages alone would owe none of this tax, so all of it comes from gig work.`);
     }
@@ -38,10 +38,10 @@ export function gigShare(sheet: Worksheet, withGig: Working, withoutGig: TaxRetu
   }
 
   sheet.section("With your gig profit");
-  const taxWith = renamed(sheet.include({ ...withGig, steps }), "tax with gig profit");
+  const taxWith = renamed(sheet.include({ result: withGig.result, steps }), "tax with gig profit");
   sheet.section("Without your gig profit");
   const plainSteps = withoutGig.steps.map((step) => (step.gauge ? { ...step, gauge: undefined } : step));
-  const taxWithout = renamed(sheet.include({ ...withoutGig, steps: plainSteps }), "tax without it");
+  const taxWithout = renamed(sheet.include({ result: withoutGig.result, steps: plainSteps }), "tax without it");
   sheet.section("The difference");
   return sheet.workOrZero(
     "tax from gig work",

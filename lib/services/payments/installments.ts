@@ -43,22 +43,23 @@ function installmentsTo(payee: Payee, records: YearRecords, known?: Pick<Ledger,
   const { taxYear, today } = records;
   const payments = records.payments.filter(({ jurisdiction }) => jurisdiction === payee.government);
   const paid = totalOf(payments);
-  const ledger = known && { ...known, payee, paid, latest: yearTax(known.basis, payee, known.basis.outlook, today) };
+  const ledger = known && { payee, paid, latest: yearTax(known.basis, payee, known.basis.outlook, today), ...known };
   const allAmounts = ledger && amountsOf(ledger);
   const smallBalance = ledger ? smallBalanceOf(ledger) : null;
 
   return payee.schedule.map((step, i) => {
-    const due = dueDate(taxYear, step);
+    const { dueOn, shiftReason } = dueDate(taxYear, step);
     const amounts = allAmounts?.[i] ?? null;
-    const paidByThen = totalOf(payments.filter(({ paidOn }) => paidOn <= due.dueOn));
+    const paidByThen = totalOf(payments.filter(({ paidOn }) => paidOn <= dueOn));
     return {
-      ...due,
+      dueOn,
+      shiftReason,
       taxYear,
       payee,
       quarter: step.quarter,
       withReturn: step.withReturn ?? false,
       periodEnded: today > periodEnd(taxYear, step.quarter),
-      status: statusOf(amounts, paidByThen, due.dueOn, today),
+      status: statusOf(amounts, paidByThen, dueOn, today),
       amounts,
       paidInYear: paid,
       smallBalance: step.withReturn ? null : smallBalance,

@@ -1,4 +1,5 @@
 import { type Day, type Month, monthOf } from "../calendar";
+import { groupBy } from "../group-by";
 import type { Cents } from "../money";
 import type { Entry } from "./entries";
 
@@ -31,34 +32,31 @@ export type MonthTotals = Pick<MonthSummary, "month" | "totals">;
 export const NO_TOTALS: Totals = { entries: 0, pay: 0, tips: 0, timedGross: 0, hours: 0, expenses: 0, miles: 0 };
 
 /** Hours and miles are added in whole thousandths, so that the order of entries cannot change a total. */
-const addQuantities = (a: number, b: number): number => (Math.round(a * 1000) + Math.round(b * 1000)) / 1000;
-
-function addTotals(a: Totals, b: Totals): Totals {
-  return {
-    entries: a.entries + b.entries,
-    pay: a.pay + b.pay,
-    tips: a.tips + b.tips,
-    timedGross: a.timedGross + b.timedGross,
-    hours: addQuantities(a.hours, b.hours),
-    expenses: a.expenses + b.expenses,
-    miles: addQuantities(a.miles, b.miles),
-  };
+function sumTotals(parts: readonly Totals[]): Totals {
+  let { entries, pay, tips, timedGross, hours, expenses, miles } = NO_TOTALS;
+  for (const part of parts) {
+    entries += part.entries;
+    pay += part.pay;
+    tips += part.tips;
+    timedGross += part.timedGross;
+    hours += Math.round(part.hours * 1000);
+    expenses += part.expenses;
+    miles += Math.round(part.miles * 1000);
+  }
+  return { entries, pay, tips, timedGross, hours: hours / 1000, expenses, miles: miles / 1000 };
 }
 
 export function totalsOver(months: readonly MonthTotals[]): Totals {
-  return months.reduce((all, { totals }) => addTotals(all, totals), NO_TOTALS);
+  return sumTotals(months.map(({ totals }) => totals));
 }
 
 /** The months' totals up to and including `last`. */
 export function monthsThrough(months: readonly MonthSummary[], last: Day): MonthTotals[] {
   return months
-    .filter(({ month }) => month <= monthOf(last))
+    .filter(({ month }) => month <= last)
     .map(({ month, totals, days }) => ({
       month,
-      totals:
-        month < monthOf(last)
-          ? totals
-          : days.reduce((all, [day, own]) => (day <= last ? addTotals(all, own) : all), NO_TOTALS),
+      totals: days.at(-1)![0] <= last ? totals : sumTotals(days.filter(([day]) => day <= last).map(([, own]) => own)),
     }));
 }
 
@@ -77,9 +75,9 @@ function totalsOf(entry: Entry): Totals {
 
 /** Adds up the rows that share a key. The result is sorted by key. */
 export function groupTotals<Key extends string | null>(rows: readonly [Key, Totals][]): [Key, Totals][] {
-  const groups = new Map<Key, Totals>();
-  for (const [key, totals] of rows) groups.set(key, addTotals(groups.get(key) ?? NO_TOTALS, totals));
-  return [...groups].sort(([a], [b]) => ((a ?? "") < (b ?? "") ? -1 : 1));
+  return [...groupBy(rows, (row) => row[0])]
+    .map(([key, own]): [Key, Totals] => [key, sumTotals(own.map((row) => row[1]))])
+    .sort(([a], [b]) => ((a ?? "") < (b ?? "") ? -1 : 1));
 }
 
 /** Joins summaries of one month into one. */
@@ -95,12 +93,7 @@ function joinSummaries(month: Month, parts: readonly MonthSummary[]): MonthSumma
 
 /** One summary for each month among `parts`, in date order. */
 export function mergeSummaries(parts: readonly MonthSummary[]): MonthSummary[] {
-  const byMonth = new Map<Month, MonthSummary[]>();
-  for (const part of parts) {
-    const group = byMonth.get(part.month);
-    if (group) group.push(part);
-    else byMonth.set(part.month, [part]);
-  }
+  const byMonth = groupBy(parts, ({ month }) => month);
   return [...byMonth.keys()].sort().map((month) => joinSummaries(month, byMonth.get(month)!));
 }
 

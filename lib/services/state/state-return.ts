@@ -6,7 +6,7 @@ import type { FederalReturn } from "../federal/federal-return";
 import type { Filer } from "../income-tax/filer";
 import { aboutWholeTax, type TaxReturn } from "../income-tax/gig-share";
 import { TableFigures, upToWords } from "../income-tax/table-figures";
-import type { Calculation, Working } from "../steps/calculation";
+import { type Calculation, citePart, type Working } from "../steps/calculation";
 import { say } from "../steps/sentence";
 import { Worksheet } from "../steps/worksheet";
 import { byLowIncomeTable, spousesApart } from "./other-methods";
@@ -69,9 +69,8 @@ export function stateReturn(filer: Filer, rules: StateRules, federal: FederalRet
     hasGig ? "state tax" : "state tax on wages",
     aboutWholeTax(taxName, hasGig, stateSource(filer, rules.form)),
   );
-  return {
-    ...calculation,
+  return Object.assign(calculation, {
     federal,
-    taxableIncome: { ...worked.taxableIncome, name: "taxable income", from: calculation },
-  };
+    taxableIncome: citePart(calculation, worked.taxableIncome, "taxable income"),
+  });
 }

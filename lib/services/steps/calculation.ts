@@ -51,8 +51,12 @@ export interface About {
 /** One evaluation's result and explanation. Every figure that the app explains is one of these. */
 export interface Calculation extends About, Working {}
 
-/** A calculation's result for use in another, linked back to it. */
+/** A figure that a calculation worked out, for use in another and linked back to it. */
+export function citePart(from: Calculation, { value, unit, word }: Figure, name: string): Figure {
+  return { value, unit, name, word, from };
+}
+
+/** The same for its result. */
 export function cite(calculation: Calculation, name = calculation.result.name): Figure {
-  const { value, unit, word } = calculation.result;
-  return { value, unit, name, word, from: calculation };
+  return citePart(calculation, calculation.result, name);
 }

@@ -77,7 +77,10 @@ export class Worksheet {
   }
 
   private add(step: Step): void {
-    this.steps.push(this.nextHeading === undefined ? step : { ...step, heading: this.nextHeading });
+    const heading = this.nextHeading;
+    this.steps.push(
+      heading === undefined ? step : { text: step.text, equation: step.equation, gauge: step.gauge, heading },
+    );
     this.nextHeading = undefined;
   }
 }

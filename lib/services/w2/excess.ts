@@ -54,5 +54,8 @@ export function excessWithholding(
     summary: say`Withholding pays the tax on wages first, and anything left over can pay gig tax.`,
     source: `Your pay stub, in place of Form W-2, tax year ${records.taxYear}`,
   });
-  return { ...calculation, withheld, shortfall: money(Math.max(0, owed.value - withheld.value), "shortfall") };
+  return Object.assign(calculation, {
+    withheld,
+    shortfall: money(Math.max(0, owed.value - withheld.value), "shortfall"),
+  });
 }
