@@ -60,6 +60,25 @@ for (const year of [2026, 2027]) {
   });
 }
 
+test("last year's job is added beside January's amount, which opens its math", async ({ page }) => {
+  await onboard(page, { year: 2027 });
+  await button(page, /^Due January 15/).click();
+  await addTotal(page, 2026, { Earnings: 10_000 });
+  await expect(bill(page)).toHaveText("$1,412.96");
+
+  await button(page, /^W-2 job/).click();
+  await fill(page, { "Pay per paycheck": 1500, "Federal tax so far": 2500 });
+  await save(page);
+  // Wages of $39,000 put the profit, less half of its SE tax, in the 12% bracket: $1,115.22 more.
+  await button(page, "$2,528.18 to the IRS. See the math").click();
+  await expect(page.getByRole("math")).toHaveAccessibleName(/^IRS, April 15 .* equals, to pay \$2,528\.18$/);
+
+  await back(page);
+  await back(page);
+  await expect(button(page, "Tax year: 2027")).toBeVisible();
+  await expect(text(page, "Also have a W-2 job?")).toBeVisible();
+});
+
 test("someone two payments behind sees what gets them level, and catches up", async ({ page }) => {
   await onboard(page, { today: "2026-10-01" });
   await openTab(page, "Payments");

@@ -1,13 +1,16 @@
 import type { ReactNode } from "react";
 
+import { openCalculation } from "@/components/estimate/open-calculation";
 import { Hero } from "@/components/ui/Hero";
+import { Icon } from "@/components/ui/Icon";
 import { Column, Row } from "@/components/ui/Layout";
+import { Tap } from "@/components/ui/Tap";
 import { Text } from "@/components/ui/Text";
 import { formatMonthDay } from "@/lib/services/calendar";
 import type { Estimate } from "@/lib/services/estimate/estimate";
 import { formatMoney } from "@/lib/services/money";
 import { billRemarks } from "@/lib/services/payments/advice";
-import type { Bill } from "@/lib/services/payments/bill";
+import { type Bill, type BillPart, explainPart } from "@/lib/services/payments/bill";
 import { formatDueDate, timeLeft } from "@/lib/services/payments/deadlines";
 import { STATUS_LABELS } from "@/lib/services/payments/status";
 import { themedStyles } from "@/lib/theme/theme";
@@ -15,6 +18,26 @@ import { themedStyles } from "@/lib/theme/theme";
 /** The amount, or the status where there is none to pay. */
 export function billHeadline({ total, deadline }: Bill): string {
   return total ? formatMoney(total) : STATUS_LABELS[deadline.status];
+}
+
+function PartRow({ part }: { part: BillPart }): ReactNode {
+  const amount = formatMoney(part.amount);
+  return (
+    <Tap
+      aria-label={`${amount} to ${part.payee.phrase}. See the math`}
+      onPress={() => openCalculation(explainPart(part))}
+    >
+      <Row gap={8}>
+        <Row spread fill>
+          <Text color="onNavy">{part.payee.name}</Text>
+          <Text variant="amount" color="onNavy">
+            {amount}
+          </Text>
+        </Row>
+        <Icon name="chevron-forward" size={16} color="gold" />
+      </Row>
+    </Tap>
+  );
 }
 
 export function BillHero({ bill, estimate }: { bill: Bill; estimate: Estimate }): ReactNode {
@@ -36,14 +59,9 @@ export function BillHero({ bill, estimate }: { bill: Bill; estimate: Estimate })
       testID="bill"
     >
       {parts.length + remarks.length > 0 && (
-        <Column gap={6} style={styles.details}>
-          {parts.map(({ payee, amount }) => (
-            <Row spread key={payee.government}>
-              <Text color="onNavy">{payee.name}</Text>
-              <Text variant="amount" color="onNavy">
-                {formatMoney(amount)}
-              </Text>
-            </Row>
+        <Column gap={0} style={styles.details}>
+          {parts.map((part) => (
+            <PartRow key={part.payee.government} part={part} />
           ))}
           {remarks.length > 0 && (
             <Text variant="small" color="mutedOnNavy">
@@ -57,5 +75,5 @@ export function BillHero({ bill, estimate }: { bill: Bill; estimate: Estimate })
 }
 
 const useStyles = themedStyles((colors) => ({
-  details: { marginTop: 10, paddingTop: 12, borderTopWidth: 1, borderTopColor: colors.navyRule },
+  details: { marginTop: 10, paddingTop: 6, borderTopWidth: 1, borderTopColor: colors.navyRule },
 }));

@@ -2,12 +2,14 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { CalculationRow } from "@/components/estimate/CalculationRow";
+import { HouseholdRows } from "@/components/profile/HouseholdRows";
 import { Button } from "@/components/ui/Button";
 import { RuledCard } from "@/components/ui/Card";
 import { Section } from "@/components/ui/Layout";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { useEstimate } from "@/lib/hooks/useCurrent";
+import { useLinkedYear } from "@/lib/hooks/useLinkedYear";
 import { formatMonthDay } from "@/lib/services/calendar";
 import { billFor } from "@/lib/services/payments/bill";
 import { coverageOf, deadlinesOf } from "@/lib/services/payments/deadlines";
@@ -16,7 +18,7 @@ import { BillHero } from "./BillHero";
 import { HowToPay } from "./HowToPay";
 import { NothingLogged } from "./IncomeQuestions";
 import { InstallmentRow } from "./InstallmentRow";
-import { openRecordPayment, useLinkedYear } from "./links";
+import { openRecordPayment } from "./links";
 import { RecordedPayments } from "./RecordedPayments";
 import { YearNotices } from "./YearNotices";
 
@@ -56,6 +58,11 @@ export function DeadlineScreen(): ReactNode {
               <CalculationRow calculation={lines.catchUp} label="Behind from earlier dates" />
             )}
           </RuledCard>
+        </Section>
+      )}
+      {bill.total !== null && (
+        <Section label="Check these before you pay">
+          <HouseholdRows records={records} />
         </Section>
       )}
       <HowToPay bill={bill} today={records.today} />

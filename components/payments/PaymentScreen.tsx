@@ -10,6 +10,7 @@ import { goBack } from "@/components/ui/Screen";
 import { FIRST_TAX_YEAR } from "@/data/tables";
 import { newId } from "@/lib/hooks/new-id";
 import { useEstimate, useSnapshot, useToday } from "@/lib/hooks/useCurrent";
+import { useLinkedYear } from "@/lib/hooks/useLinkedYear";
 import { useDeletePayment, useSavePayment } from "@/lib/hooks/usePayments";
 import type { Estimate } from "@/lib/services/estimate/estimate";
 import { moneyText } from "@/lib/services/input/fields";
@@ -21,8 +22,6 @@ import { payeeFor } from "@/lib/services/payments/payees";
 import { GOVERNMENTS } from "@/lib/services/records/setup";
 import { selectableYears } from "@/lib/services/records/years";
 import { toastError } from "@/lib/store/feedback";
-
-import { useLinkedYear } from "./links";
 
 function billOn({ installments, records }: Estimate, date: string | undefined): Bill | null {
   const deadline = deadlinesOf(installments).find(({ dueOn }) => dueOn === date);

@@ -7,11 +7,10 @@ import { Choices } from "@/components/ui/Choices";
 import { goBack, Screen } from "@/components/ui/Screen";
 import { LoadError, Loading } from "@/components/ui/States";
 import { Text } from "@/components/ui/Text";
-import { STATE_NAMES } from "@/data/schema/common";
 import { useEstimate, useToday } from "@/lib/hooks/useCurrent";
+import { useLinkedYear } from "@/lib/hooks/useLinkedYear";
 import { useSaveTotals, useYearEntries } from "@/lib/hooks/useMonthlyTotals";
 import { yearOf } from "@/lib/services/calendar";
-import { FILER_PHRASES } from "@/lib/services/income-tax/filer";
 import {
   fieldName,
   type FigureName,
@@ -23,7 +22,6 @@ import {
 import type { Entry } from "@/lib/services/records/entries";
 import { figuresOf, monthsSoFar } from "@/lib/services/records/monthly-totals";
 
-import { useLinkedYear } from "./links";
 import { ByMonthFields, OneTotalFields } from "./TotalsFields";
 
 const MODES = [
@@ -32,7 +30,7 @@ const MODES = [
 ] as const;
 
 function TotalsForm({ taxYear, entries }: { taxYear: number; entries: Entry[] }): ReactNode {
-  const { today, profile, job, categories } = useEstimate(taxYear).records;
+  const { today, profile, categories } = useEstimate(taxYear).records;
   const saveTotals = useSaveTotals(taxYear, entries);
   const { months, logged, saved, initial } = useMemo(() => {
     const begun = monthsSoFar(taxYear, today);
@@ -83,10 +81,6 @@ function TotalsForm({ taxYear, entries }: { taxYear: number; entries: Entry[] })
             .map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
-      <Text variant="small" color="muted">
-        Tax for {taxYear} is worked out for {FILER_PHRASES[profile.filingStatus]} in {STATE_NAMES[profile.state]},{" "}
-        {job ? "with a" : "with no"} W-2 job. To change that, choose {taxYear} on Home, then open More.
-      </Text>
     </FormScreen>
   );
 }

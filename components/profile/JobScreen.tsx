@@ -10,6 +10,7 @@ import { goBack } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { newId } from "@/lib/hooks/new-id";
 import { useEstimate } from "@/lib/hooks/useCurrent";
+import { useLinkedYear } from "@/lib/hooks/useLinkedYear";
 import { useReportedCommit } from "@/lib/hooks/useReportedCommit";
 import { jobSchema, type JobValues, jobValues } from "@/lib/services/input/job";
 import type { Setup } from "@/lib/services/records/setup";
@@ -26,7 +27,7 @@ const FREQUENCIES = [
 ];
 
 export function JobScreen(): ReactNode {
-  const { records } = useEstimate();
+  const { records } = useEstimate(useLinkedYear());
   const { job, profile, taxYear } = records;
   const commit = useReportedCommit();
   const form: Form<JobValues> = useSchemaForm({

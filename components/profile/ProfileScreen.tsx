@@ -7,6 +7,7 @@ import { type Form, useSchemaForm } from "@/components/form/useSchemaForm";
 import { Notice } from "@/components/ui/Notice";
 import { goBack } from "@/components/ui/Screen";
 import { useEstimate } from "@/lib/hooks/useCurrent";
+import { useLinkedYear } from "@/lib/hooks/useLinkedYear";
 import { useReportedCommit } from "@/lib/hooks/useReportedCommit";
 import { profileSchema, type ProfileValues, profileValues } from "@/lib/services/input/profile";
 import { withProfile } from "@/lib/services/records/years";
@@ -16,7 +17,7 @@ import { PlaceFields } from "./PlaceFields";
 
 export function ProfileScreen(): ReactNode {
   const { started } = useLocalSearchParams<{ started?: string }>();
-  const { profile, taxYear } = useEstimate().records;
+  const { profile, taxYear } = useEstimate(useLinkedYear()).records;
   const commit = useReportedCommit();
   const form: Form<ProfileValues> = useSchemaForm({
     schema: profileSchema,

@@ -5,6 +5,7 @@ import { NotAdvice } from "@/components/estimate/NotAdvice";
 import { ExportRow } from "@/components/export/ExportRow";
 import { LockSection } from "@/components/lock/LockSection";
 import { SubscriptionSection } from "@/components/premium/SubscriptionSection";
+import { ProfileRow } from "@/components/profile/HouseholdRows";
 import { EraseButton } from "@/components/recovery/EraseButton";
 import { RemindersSection } from "@/components/reminders/RemindersSection";
 import { RuledCard } from "@/components/ui/Card";
@@ -12,9 +13,8 @@ import { Choices, type Option } from "@/components/ui/Choices";
 import { Section } from "@/components/ui/Layout";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
+import { useEstimate } from "@/lib/hooks/useCurrent";
 import { type ThemeChoice, usePreferences } from "@/lib/store/preferences";
-
-import { ProfileRow } from "./ProfileRow";
 
 const THEMES: Option<ThemeChoice>[] = [
   { value: "system", label: "System" },
@@ -27,7 +27,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title="Settings">
       <RuledCard>
-        <ProfileRow />
+        <ProfileRow records={useEstimate().records} />
       </RuledCard>
 
       <Section label="Theme">

@@ -1,9 +1,20 @@
 import { type Day, daysBetween } from "../calendar";
 import { type Cents, sum } from "../money";
 import { GOVERNMENTS } from "../records/setup";
+import type { Calculation } from "../steps/calculation";
+import { say } from "../steps/sentence";
+import { Worksheet } from "../steps/worksheet";
+import { unpaidTotal } from "./catch-up";
 import { type Deadline, deadlinesOf } from "./deadlines";
 import { type Installment, mayWait, remainingOf } from "./installments";
 import type { Payee } from "./payees";
+
+/** What to send one government. */
+export interface BillPart {
+  payee: Payee;
+  amount: Cents;
+  unpaid: Installment[];
+}
 
 /** What to send for one date: its own unpaid part, and whatever is behind from before it. */
 export interface Bill {
@@ -13,7 +24,7 @@ export interface Bill {
   /** The part of `total` that is left from earlier dates. */
   earlier: Cents;
   /** Each government is paid by itself. One that is owed nothing is left out. */
-  parts: { payee: Payee; amount: Cents }[];
+  parts: BillPart[];
   /** No government in it requires payments on so small a balance. */
   isOptional: boolean;
   /** It is behind with a government that has no payment recorded, so the user may have paid before using the app. */
@@ -27,7 +38,7 @@ export function billFor(installments: readonly Installment[], deadline: Deadline
   const unpaid = [...late, ...deadline.installments].filter((installment) => remainingOf(installment) > 0);
   const parts = GOVERNMENTS.flatMap((government) => {
     const own = unpaid.filter(({ payee }) => payee.government === government);
-    return own[0] ? { payee: own[0].payee, amount: sum(own.map(remainingOf)) } : [];
+    return own[0] ? { payee: own[0].payee, amount: sum(own.map(remainingOf)), unpaid: own } : [];
   });
   const earlier = sum(late.map(remainingOf));
   return {
@@ -38,6 +49,18 @@ export function billFor(installments: readonly Installment[], deadline: Deadline
     isOptional: mayWait(unpaid),
     mayBePaid: unpaid.some(({ status, paidInYear }) => status === "behind" && paidInYear === 0),
   };
+}
+
+export function explainPart({ payee, unpaid }: BillPart): Calculation {
+  const { taxYear, amounts } = unpaid[0]!;
+  const { remaining } = amounts!;
+  if (unpaid.length === 1) return remaining;
+  const sheet = new Worksheet();
+  return sheet.finish(unpaidTotal(sheet, "to pay", unpaid), "to pay", {
+    ...remaining,
+    title: `${payee.name}: to pay for ${taxYear}`,
+    summary: say`More than one date is unpaid, and one payment to ${payee.phrase} can cover them all.`,
+  });
 }
 
 /** What is behind joins the next payment only when that is this close. Any later, and it should not wait. */

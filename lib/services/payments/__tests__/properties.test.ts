@@ -6,7 +6,7 @@ import { explanationFaults, reachableFrom } from "@/test-support/explanations";
 import { anyYear } from "@/test-support/random-years";
 import { makeEstimate } from "@/test-support/records";
 
-import { currentBill } from "../bill";
+import { currentBill, explainPart } from "../bill";
 import { wayToLevel } from "../catch-up";
 import { remainingOf } from "../installments";
 
@@ -52,6 +52,7 @@ test("catch-up, the dates marked behind and the bill all agree", () => {
     expect(lines.catchUp.result.value).toBe(behind);
     expect((bill?.total ?? 0) + (bill?.following?.remaining ?? 0)).toBe(level ? level.together.result.value : behind);
     expect(sum(bill?.parts.map(({ amount }) => amount) ?? [])).toBe(bill?.total ?? 0);
+    for (const part of bill?.parts ?? []) expect(explainPart(part).result.value).toBe(part.amount);
   });
 });
 
@@ -60,6 +61,7 @@ test("every explanation is true as printed", () => {
     const calculations = [
       lines.catchUp,
       lines.yoursToSpend,
+      ...(currentBill(installments, records.today)?.parts.map(explainPart) ?? []),
       ...installments.flatMap(({ amounts }) => (amounts ? [amounts.required, amounts.remaining] : [])),
       ...Object.values(wayToLevel(records, installments, lines.catchUp) ?? {}).filter(Boolean),
     ];
