@@ -84,6 +84,13 @@ test("a Pennsylvania municipality is found as its name is typed, and Indiana is 
   await expect(button(page, /^Abbottstown.*, \$300\.00$/)).toBeVisible();
 });
 
+test("in Ohio, Home asks about city tax until it is answered", async ({ page }) => {
+  await onboard(page, { state: "Ohio" });
+  await expect(text(page, "Most Ohio cities tax gig profit")).toBeVisible();
+  await button(page, "It has none").click();
+  await expect(text(page, "Most Ohio cities tax gig profit")).toBeHidden();
+});
+
 test("a week of earnings, trips and expenses adds up on Home", async ({ page }) => {
   await onboard(page);
   await logEarning(page, { pay: "412.5", tips: "63.25", hours: 7.5, date: "2027-01-02" });

@@ -4,13 +4,11 @@ import { Card } from "@/components/ui/Card";
 import { Section } from "@/components/ui/Layout";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { Text } from "@/components/ui/Text";
-import { useCommit } from "@/lib/hooks/useDatabase";
+import { useChangeProfile } from "@/lib/hooks/useChangeProfile";
 import type { Basis } from "@/lib/services/estimate/basis";
 import { deductionSaving, type DeductionSwitch } from "@/lib/services/estimate/what-if";
 import { mayDeductTips } from "@/lib/services/federal/tips-deduction";
 import { formatMoney } from "@/lib/services/money";
-import { withProfile } from "@/lib/services/records/years";
-import { toastError } from "@/lib/store/feedback";
 
 function savingText(basis: Basis, name: DeductionSwitch): string {
   const { soFar, projected } = deductionSaving(basis, name);
@@ -30,18 +28,16 @@ interface Props {
 }
 
 function Deduction({ basis, name, label, who, barred }: Props): ReactNode {
-  const commit = useCommit();
   const { profile, taxYear } = basis.records;
+  const changeProfile = useChangeProfile(taxYear);
   const saving = useMemo(() => savingText(basis, name), [basis, name]);
-  const set = (isOn: boolean): void =>
-    void commit({ setup: (setup) => withProfile(setup, taxYear, { [name]: isOn }) }).catch(toastError);
   return (
     <Card>
       <SwitchRow
         label={label}
         hint={barred ?? saving}
         value={profile[name] && !barred}
-        onChange={set}
+        onChange={(isOn) => changeProfile({ [name]: isOn })}
         disabled={barred !== undefined}
       />
       <Text variant="small" color="muted">

@@ -5,7 +5,7 @@ import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Layout";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
-import { useNoEarlierIncome } from "@/lib/hooks/usePayments";
+import { useChangeProfile } from "@/lib/hooks/useChangeProfile";
 import { monthName, yearOf } from "@/lib/services/calendar";
 import { unexplainedStart } from "@/lib/services/payments/earlier-income";
 import { hadNoGigIncome } from "@/lib/services/payments/live-years";
@@ -13,9 +13,11 @@ import type { YearRecords } from "@/lib/services/records/years";
 
 import { openTotals } from "./links";
 
+const NO_MORE_INCOME = { earlierIncomeAnswered: true };
+
 /** Asks whether there was gig income before the year's first entry, until that is answered. */
 export function EarlierIncomeQuestion({ records }: { records: YearRecords }): ReactNode {
-  const answerNo = useNoEarlierIncome();
+  const changeProfile = useChangeProfile(records.taxYear);
   const start = unexplainedStart(records);
   if (!start) return null;
   return (
@@ -26,7 +28,11 @@ export function EarlierIncomeQuestion({ records }: { records: YearRecords }): Re
     >
       <Row spread>
         <Button look="link" label="Yes, add totals" onPress={() => openTotals(records.taxYear)} />
-        <Button look="link" label={`No, I started in ${monthName(start)}`} onPress={() => answerNo(records.taxYear)} />
+        <Button
+          look="link"
+          label={`No, I started in ${monthName(start)}`}
+          onPress={() => changeProfile(NO_MORE_INCOME)}
+        />
       </Row>
     </Notice>
   );
@@ -34,7 +40,7 @@ export function EarlierIncomeQuestion({ records }: { records: YearRecords }): Re
 
 /** The way to an amount for a year that has begun and has no entries. */
 export function NothingLogged({ records }: { records: YearRecords }): ReactNode {
-  const answerNo = useNoEarlierIncome();
+  const changeProfile = useChangeProfile(records.taxYear);
   const { taxYear, today, months } = records;
   if (months.length > 0 || taxYear > yearOf(today)) return null;
   const hadNone = hadNoGigIncome(records);
@@ -47,7 +53,7 @@ export function NothingLogged({ records }: { records: YearRecords }): ReactNode 
       </Text>
       <Button label={`Add ${taxYear} totals`} icon="add" onPress={() => openTotals(taxYear)} />
       {taxYear < yearOf(today) && !hadNone && (
-        <Button look="link" label={`I had no gig income in ${taxYear}`} onPress={() => answerNo(taxYear)} />
+        <Button look="link" label={`I had no gig income in ${taxYear}`} onPress={() => changeProfile(NO_MORE_INCOME)} />
       )}
     </Card>
   );

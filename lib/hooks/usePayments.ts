@@ -5,11 +5,9 @@ import { formatMoney } from "@/lib/services/money";
 import type { Bill } from "@/lib/services/payments/bill";
 import { liveBills } from "@/lib/services/payments/live-years";
 import { type Payment, upsert } from "@/lib/services/records/setup";
-import { withProfile } from "@/lib/services/records/years";
-import { confirm, toastError } from "@/lib/store/feedback";
+import { confirm } from "@/lib/store/feedback";
 
 import { useSnapshot, useToday } from "./useCurrent";
-import { useCommit } from "./useDatabase";
 import { useReportedCommit } from "./useReportedCommit";
 
 /** What is to be paid next in each live year, earliest first. */
@@ -47,11 +45,4 @@ export function useDeletePayment(): (payment: Payment) => Promise<boolean> {
     );
     return true;
   };
-}
-
-/** Returns the function that notes that a year had no gig income beyond what is logged. */
-export function useNoEarlierIncome(): (taxYear: number) => void {
-  const commit = useCommit();
-  return (taxYear) =>
-    void commit({ setup: (setup) => withProfile(setup, taxYear, { earlierIncomeAnswered: true }) }).catch(toastError);
 }

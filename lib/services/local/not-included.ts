@@ -2,14 +2,16 @@
 import type { StateCode } from "@/data/schema/common";
 
 import type { Filer } from "../income-tax/filer";
+import type { Profile } from "../records/setup";
 import { stateName } from "../state/state-name";
 import { say } from "../steps/sentence";
 import type { LocalTax } from "./local-tax";
 
 const TYPE_A_RATE = "To include it, enter your local rate in your tax profile.";
 
-/** What a state's local taxes are, and how to add them, for a user with no locality or rate. */
-export const MISSING_LOCAL_TAX: Partial<Record<StateCode, readonly [what: string, remedy: string]>> = {
+type MissingTax = readonly [what: string, remedy: string];
+
+const MISSING_LOCAL_TAX: Partial<Record<StateCode, MissingTax>> = {
   MD: [
     "Every Maryland county has an income tax. Yours is not included yet.",
     "To include it, choose your county in your tax profile.",
@@ -46,6 +48,11 @@ export const MISSING_LOCAL_TAX: Partial<Record<StateCode, readonly [what: string
     "To include them, enter your local rate in your tax profile.",
   ],
 };
+
+/** What the state's local taxes are, and how to add them, for a user who has given no locality or rate. */
+export function missingLocalTax({ state, locality, localRatePercent }: Profile): MissingTax | undefined {
+  return locality === null && localRatePercent === null ? MISSING_LOCAL_TAX[state] : undefined;
+}
 
 export function noLocalTax({ profile, taxYear }: Filer): LocalTax {
   const state = stateName(profile.state);

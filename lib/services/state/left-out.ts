@@ -1,7 +1,7 @@
 // What a user's state and local estimate does not include, in plain sentences.
 import type { StateCode } from "@/data/schema/common";
 
-import { MISSING_LOCAL_TAX } from "../local/not-included";
+import { missingLocalTax } from "../local/not-included";
 import { findLocality, NEW_YORK_CITY, PHILADELPHIA, YONKERS } from "../local/places";
 import type { Profile } from "../records/setup";
 import { hasIncomeTax } from "./has-income-tax";
@@ -61,18 +61,13 @@ function placeNotices({ state, locality }: Profile): string[] {
   ];
 }
 
-function missingLocalTax({ state, locality, localRatePercent }: Profile): string | undefined {
-  const known = localRatePercent !== null || (locality !== null && findLocality(state, locality) !== undefined);
-  return known ? undefined : MISSING_LOCAL_TAX[state]?.join(" ");
-}
-
 /** Taxes that could raise the bill come first. */
 export function leftOut(profile: Profile, taxYear: number): string[] {
   const { state, filingStatus } = profile;
   const name = stateName(state);
   const taxesIncome = hasIncomeTax(state, taxYear);
   return [
-    missingLocalTax(profile),
+    missingLocalTax(profile)?.join(" "),
     OTHER_TAXES[state],
     ...placeNotices(profile),
     filingStatus === "MFS" &&
