@@ -37,6 +37,13 @@ export interface EntryPage {
 /** Called with a share from 0 to 1 during long work. */
 export type OnProgress = (done: number) => void;
 
+/** A run of entries that can no longer be read. */
+export interface Damage {
+  first: Day;
+  last: Day;
+  count: number;
+}
+
 export interface Database {
   snapshot(): Snapshot;
   commit(change: Change): Promise<Snapshot>;
@@ -44,8 +51,8 @@ export interface Database {
   readPage(filter: EntryFilter, cursor?: string): Promise<EntryPage>;
   /** Oldest first. */
   readEntries(filter: EntryFilter, onProgress?: OnProgress): Promise<Entry[]>;
-  /** The setup and every entry, as of one moment. */
-  readRecords(onProgress?: OnProgress): Promise<Records>;
+  /** The setup and every entry, as of one moment. Given `onDamage`, it reports damaged entries and reads on. */
+  readRecords(onProgress?: OnProgress, onDamage?: (damage: Damage) => void): Promise<Records>;
   /** Replaces all records in one transaction, and keeps the device state. */
   replaceAll(records: Records, onProgress?: OnProgress): Promise<Snapshot>;
 }

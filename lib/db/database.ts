@@ -29,8 +29,11 @@ export function databaseOf(vault: Vault, opened: State, enqueue: Queue): Databas
     replaceAll: (records, onProgress) => write(() => writeRecords(vault, records, state.device, onProgress)),
     readPage: (filter, cursor) => enqueue(() => readPage(vault, state.months, filter, cursor)),
     readEntries: (filter, onProgress) => enqueue(() => readEntries(vault, state.months, filter, onProgress)),
-    readRecords: (onProgress) =>
-      enqueue(async () => ({ setup: state.setup, entries: await readEntries(vault, state.months, {}, onProgress) })),
+    readRecords: (onProgress, onDamage) =>
+      enqueue(async () => ({
+        setup: state.setup,
+        entries: await readEntries(vault, state.months, {}, onProgress, onDamage),
+      })),
     async readEntry(ref) {
       const sameDay = await enqueue(() => readEntries(vault, state.months, { from: ref.date, to: ref.date }));
       return sameDay.find((entry) => isSameEntry(entry, ref)) ?? null;

@@ -3,7 +3,8 @@ import { sum } from "@/lib/services/money";
 import type { Entry } from "@/lib/services/records/entries";
 
 import { type Chunk, readChunk } from "./chunks";
-import type { EntryFilter, EntryPage, OnProgress } from "./contract";
+import type { Damage, EntryFilter, EntryPage, OnProgress } from "./contract";
+import type { StorageError } from "./errors";
 import type { StoredMonths } from "./state";
 import type { Vault } from "./vault";
 
@@ -36,13 +37,19 @@ export async function readEntries(
   months: StoredMonths,
   filter: EntryFilter,
   onProgress?: OnProgress,
+  onDamage?: (damage: Damage) => void,
 ): Promise<Entry[]> {
   const chunks = chunksFor(months, filter);
   const total = sum(chunks.map(([, { count }]) => count));
   const entries: Entry[] = [];
   let done = 0;
   for (const [month, chunk] of chunks) {
-    entries.push(...(await readChunk(vault, month, chunk)).filter((entry) => matches(entry, filter)));
+    try {
+      entries.push(...(await readChunk(vault, month, chunk)).filter((entry) => matches(entry, filter)));
+    } catch (error) {
+      if (!onDamage || (error as StorageError).problem !== "damaged") throw error;
+      onDamage(chunk);
+    }
     done += chunk.count;
     onProgress?.(done / total);
   }

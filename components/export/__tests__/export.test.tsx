@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
+import { readBackup } from "@/lib/db/backup/read";
 import { writeBackup } from "@/lib/db/backup/write";
 import { openDatabase } from "@/lib/db/open";
 import { usePreferences } from "@/lib/store/preferences";
@@ -56,6 +57,22 @@ test("a canceled, cut-off, newer or oversized restore changes nothing", async ()
     expect(await screen.findByText(message)).toBeVisible();
   }
   expect(await stored()).toEqual(other);
+});
+
+test("with a damaged chunk, the other entries can still be backed up, after a warning", async () => {
+  const both = makeRecords({
+    earnings: [
+      ["2026-01-05", 5],
+      ["2026-03-02", 10],
+    ],
+  });
+  await renderApp({ records: both, url: "/export" });
+  await disk.run("DELETE FROM sealed WHERE name = 'entries/2026-01/1'");
+  await press("Save a backup");
+  expect(await screen.findByText(/lack 1 of your entries from January 5, 2026/)).toBeVisible();
+  await press("Save the rest");
+  await waitFor(() => expect(sharedFiles.at(-1)?.name).toBe("gig-tax-backup-2027-01-06-partial.json"));
+  expect(readBackup(Buffer.from(sharedFiles.at(-1).text)).records).toEqual({ ...both, entries: [both.entries[1]] });
 });
 
 test("erasing removes the records, the key, the flags and the reminders", async () => {
