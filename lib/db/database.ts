@@ -1,9 +1,9 @@
+import type { Queue } from "@/lib/services/queue";
 import { isSameEntry } from "@/lib/services/records/entries";
 
 import { applyChange } from "./apply-change";
 import type { Database, Snapshot } from "./contract";
 import { readEntries, readPage } from "./queries";
-import type { Queue } from "./queue";
 import { type State, writeRecords } from "./state";
 import type { Vault } from "./vault";
 

@@ -1,4 +1,5 @@
 import { deleteKey } from "@/lib/device/key-store";
+import { createQueue } from "@/lib/services/queue";
 import type { Records } from "@/lib/services/records/books";
 import { EMPTY_SETUP } from "@/lib/services/records/defaults";
 import { NEW_DEVICE } from "@/lib/services/records/device-state";
@@ -8,7 +9,6 @@ import type { Database, OnProgress } from "./contract";
 import { databaseOf } from "./database";
 import { failStorage, StorageError } from "./errors";
 import { formatOf, migrate, MIGRATIONS } from "./migrations";
-import { createQueue } from "./queue";
 import { connect, deleteFile, type Sqlite } from "./sqlite";
 import { readState, type State, writeRecords } from "./state";
 import { type Vault, vaultOf } from "./vault";

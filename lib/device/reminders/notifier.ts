@@ -3,6 +3,7 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
 import { localDayOf } from "@/lib/services/calendar";
+import { createQueue } from "@/lib/services/queue";
 
 import type { Notifier, Permission, ReminderResponse, Scheduled } from "./contract";
 import { recall, remember } from "./memory";
@@ -125,14 +126,8 @@ function onResponse(listener: (response: ReminderResponse) => void): () => void 
   return () => subscription.remove();
 }
 
-let queue: Promise<unknown> = Promise.resolve();
-
 /** One at a time, so that an older plan can never finish after a newer one. */
-function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  const result = queue.then(work, work);
-  queue = result;
-  return result;
-}
+const inTurn = createQueue();
 
 export const notifier: Notifier = {
   sync: (plan) => inTurn(() => sync(plan)),
