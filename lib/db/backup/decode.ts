@@ -1,7 +1,8 @@
 // From bytes to the JSON of a backup that this version of the app can read.
+import { formatVersion } from "./fields";
 import { FORMAT, FORMAT_VERSION } from "./format";
 import { readAt } from "./refusal";
-import { formatVersion, writerVersion } from "./schema";
+import { writerVersion } from "./schema";
 
 const MAX_MEGABYTES = 50;
 const NOT_A_BACKUP = "This file is not a Gig Tax Set Aside backup. Choose the .json file that the app saved.";

@@ -1,11 +1,20 @@
 // Rules for single values. Each message completes "… must be".
 import { z } from "zod";
 
+import { isSameName, plainNumber } from "@/lib/services/input/fields";
 import { type Cents, formatNumber, toCents, toDollars } from "@/lib/services/money";
 import { LIMITS } from "@/lib/services/records/limits";
 
 const EARLIEST_YEAR = 1900;
 const LATEST_YEAR = 2199;
+
+/** Someone who edits a file by hand may write a number as text, such as "$1,234.50". */
+function numeric(rule: z.ZodType<number>): z.ZodType<number> {
+  return z.preprocess(
+    (value) => (typeof value === "string" ? (plainNumber(value.trim().replace(/^\$ ?/, "")) ?? value) : value),
+    rule,
+  );
+}
 
 export const id = z.string("some text").min(1, "some text");
 
@@ -19,24 +28,28 @@ export const instant = z
   .transform((typed) => typed.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))
   .pipe(z.iso.datetime({ offset: true, error: INSTANT }));
 
-export const day = z.iso
+const realDay = z.iso
   .date({ error: "a real date like 2026-04-15", abort: true })
   .refine(
     (date) => `${EARLIEST_YEAR}` < date && date < `${LATEST_YEAR + 1}`,
     `a date from ${EARLIEST_YEAR} to ${LATEST_YEAR}`,
   );
 
-export function year(earliest = EARLIEST_YEAR): z.ZodType<number, number> {
+export const day = z.preprocess((value) => (typeof value === "string" ? value.trim() : value), realDay);
+
+export const formatVersion = numeric(z.int("a whole number from 1").min(1, "a whole number from 1"));
+
+export function year(earliest = EARLIEST_YEAR): z.ZodType<number> {
   const expected = `a year from ${earliest} to ${LATEST_YEAR}`;
-  return z.int(expected).min(earliest, expected).max(LATEST_YEAR, expected);
+  return numeric(z.int(expected).min(earliest, expected).max(LATEST_YEAR, expected));
 }
 
-export function quantity(max: number): z.ZodNumber {
+export function quantity(max: number): z.ZodType<number> {
   const expected = `a number from 0 to ${formatNumber(max)}`;
-  return z.number(expected).min(0, expected).max(max, expected);
+  return numeric(z.number(expected).min(0, expected).max(max, expected));
 }
 
-export function money(maxDollars: number = LIMITS.dollars): z.ZodType<Cents, number> {
+export function money(maxDollars: number = LIMITS.dollars): z.ZodType<Cents> {
   return quantity(maxDollars)
     .refine((dollars) => toDollars(toCents(dollars)) === dollars, "an amount with at most two decimals")
     .transform(toCents);
@@ -50,8 +63,13 @@ export const name = text(LIMITS.nameLength).regex(/\S/, "a name");
 
 export const note = text(LIMITS.noteLength);
 
-export function oneOf<const Value extends string | number>(values: readonly Value[]): z.ZodLiteral<Value> {
-  return z.literal(values, `one of ${values.map((value) => JSON.stringify(value)).join(", ")}`);
+/** Letter case and spaces do not matter. */
+export function oneOf<const Value extends string | number>(
+  values: readonly Value[],
+  expected = `one of ${values.map((value) => JSON.stringify(value)).join(", ")}`,
+): z.ZodType<Value> {
+  const known = (typed: string): Value | undefined => values.find((value) => isSameName(`${value}`, typed));
+  return z.preprocess((value) => (typeof value === "string" ? known(value) : value), z.literal(values, expected));
 }
 
 export function record<Shape extends z.ZodRawShape>(shape: Shape): z.ZodObject<Shape> {

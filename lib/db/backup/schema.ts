@@ -18,7 +18,7 @@ const yearly = money(LIMITS.yearlyDollars);
 const profile = record({
   id,
   taxYear: year(),
-  state: z.enum(STATE_CODES, 'a state code like "TX"'),
+  state: oneOf(STATE_CODES, 'a state code like "TX"'),
   locality: z.string("a place or null").nullable(),
   localRatePercent: quantity(LIMITS.localRatePercent).nullable().default(null),
   filingStatus: oneOf(FILING_STATUSES),
@@ -68,8 +68,6 @@ const reminders = record({
   showAmounts: flag.default(DEFAULT_REMINDERS.showAmounts),
   nudgeAfterMissed: flag.default(DEFAULT_REMINDERS.nudgeAfterMissed),
 });
-
-export const formatVersion = z.int("a whole number from 1").min(1, "a whole number from 1");
 
 export const writerVersion = z.string(APP_VERSION).regex(/^\d+\.\d+\.\d+([-+][\w.+-]{1,30})?$/, APP_VERSION);
 

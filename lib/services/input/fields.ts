@@ -19,6 +19,11 @@ interface NumberRule {
 
 const NUMBER = /^(?=.*\d)([1-9]\d{0,2}(,\d{3})+|\d*)(\.\d*)?$/;
 
+/** `1,234.5` as a number. Undefined for anything else, such as the ambiguous `12,50`. */
+export function plainNumber(text: string): number | undefined {
+  return NUMBER.test(text) ? Number(text.replaceAll(",", "")) : undefined;
+}
+
 /** Returns the number, null for a blank, or a message. */
 function readNumber(
   typed: string,
@@ -30,14 +35,14 @@ function readNumber(
 
   const text = typed.normalize("NFKC").trim().replace(unit, "").trim();
   if (/^[-−(]/.test(text)) return range;
-  if (!NUMBER.test(text)) {
+  const value = plainNumber(text);
+  if (value === undefined) {
     return /^[\d.,]*,[\d.,]*$/.test(text)
       ? `That comma could mean two things. Use a period for decimals, like ${example}.`
       : `Enter ${what} in digits, like ${example}.`;
   }
   if ((text.split(".")[1] ?? "").length > decimals)
     return `Use no more than ${decimals} digits after the period, like ${example}.`;
-  const value = Number(text.replaceAll(",", ""));
   return value > max ? range : value;
 }
 
@@ -62,8 +67,19 @@ export function moneyField(maxDollars: number = LIMITS.dollars): TypedField<Cent
   }).transform((amount) => (amount === null ? null : toCents(amount)));
 }
 
+/** Gig apps show time as `7:30` or `7h 30m`. */
+const HOURS_AND_MINUTES = /^(\d{1,4})(?::(?=\d\d)| ?h(?:ou)?r?s? ?)([0-5]?\d)(?: ?m(?:in(?:ute)?s?)?)?$/i;
+
+function decimalHours(typed: string): string {
+  const [, hours, minutes] = HOURS_AND_MINUTES.exec(typed.trim()) ?? [];
+  return hours === undefined ? typed : (Number(hours) + Number(minutes) / 60).toFixed(3);
+}
+
 export function hoursField(max: number = LIMITS.hoursPerEntry): TypedField<number | null> {
-  return numberField({ what: "hours", max, decimals: 6, example: "7.5", unit: /h(ou)?r?s?$/i });
+  return z
+    .string()
+    .transform(decimalHours)
+    .pipe(numberField({ what: "hours", max, decimals: 6, example: "7.5", unit: /h(ou)?r?s?$/i }));
 }
 
 export function milesField(max: number = LIMITS.milesPerTrip): TypedField<number | null> {

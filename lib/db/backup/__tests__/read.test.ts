@@ -22,7 +22,11 @@ test.each([
   [(f) => (f.profiles = []), "at least one profile"],
   [(f) => (f.earnings[0] = null), "earning 1 is null"],
   [(f) => (f.earnings[1].date = "2026-02-30"), 'In earning 2 (id "2"), "date" is "2026-02-30", but it must be a real'],
-  [(f) => (f.earnings[1].amount = "12.50"), '"amount" is "12.50", but it must be a number'],
+  [(f) => (f.earnings[1].amount = "12,50"), '"amount" is "12,50", but it must be a number'],
+  [(f) => (f.earnings[1].amount = " "), '"amount" is " ", but it must be a number'],
+  [(f) => (f.profiles[0].filingStatus = "married"), '"married", but it must be one of "S"'],
+  [(f) => delete f.earnings[1].tips, '"tips" is missing'],
+  [(f) => delete f.profiles[0].state, '"state" is missing'],
   [(f) => (f.earnings[1].tips = 1.005), "at most two decimals"],
   [(f) => (f.expenses[0].amount = -1), "from 0 to 1,000,000"],
   [(f) => (f.earnings[1].hours = 24.5), "from 0 to 24"],
@@ -61,6 +65,20 @@ test("a file that stops at any byte is called cut off", () => {
 
 test("a byte-order mark, Windows line ends and a locality's letter case change nothing", () => {
   expect(read(`\uFEFF${TEXT.replaceAll("\n", "\r\n").replace("Yonkers", " yonkers")}`)).toEqual(read(TEXT));
+});
+
+test("values typed by hand read as the clean ones do", () => {
+  const typed = edited((f) => {
+    Object.assign(f.profiles[0], { state: " ny", filingStatus: "hoh ", taxYear: "2026" });
+    Object.assign(f.earnings[0], { amount: " $1,234.50", date: "2026-03-02 " });
+    Object.assign(f.payments[0], { jurisdiction: "Federal", quarter: "2" });
+  });
+  const clean = edited((f) => {
+    Object.assign(f.profiles[0], { filingStatus: "HOH" });
+    Object.assign(f.earnings[0], { amount: 1234.5, date: "2026-03-02" });
+    Object.assign(f.payments[0], { jurisdiction: "federal", quarter: 2 });
+  });
+  expect(read(typed)).toEqual(read(clean));
 });
 
 test("a monthly total escapes the limit of one trip", () => {

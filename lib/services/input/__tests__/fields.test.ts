@@ -40,8 +40,16 @@ test("hours, miles and percents take their units and keep to their ranges", () =
   expect(["2,000", "12.5 mi"].map((typed) => milesField().parse(typed))).toEqual([2000, 12.5]);
   expect(percentField(10).parse("1.5 %")).toBe(1.5);
   expect(messageOf(hoursField(), "24.01")).toBe("Enter hours from 0 to 24.");
-  expect(messageOf(hoursField(), "7:30")).toBe("Enter hours in digits, like 7.5.");
+  expect(messageOf(hoursField(), "7:5")).toBe("Enter hours in digits, like 7.5.");
   expect(messageOf(milesField(), "2001")).toBe("Enter miles from 0 to 2,000.");
+});
+
+test("hours can be typed with minutes, as gig apps show them", () => {
+  expect(["7:30", " 7h 30m", "1 Hr 5 Min", "0:45"].map((typed) => hoursField().parse(typed))).toEqual([
+    7.5, 7.5, 1.083, 0.75,
+  ]);
+  expect(messageOf(hoursField(), "7:75")).toMatch(/in digits/);
+  expect(messageOf(hoursField(), "24:01")).toMatch(/from 0 to 24/);
 });
 
 test("an amount shown for editing reads back the same", () => {
