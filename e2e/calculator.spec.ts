@@ -146,6 +146,7 @@ test("a double tap saves once, and the last platform is filled in next time", as
   await fill(page, { "Pay, without tips": 100 });
   await button(page, "Save").evaluate((element) => [element.click(), element.click()]);
   await expect(button(page, "Gross earnings, $103.00")).toBeVisible();
+  await expect(page).toHaveURL("/");
   await page.reload();
   await expect(button(page, "Gross earnings, $103.00")).toBeVisible();
 });

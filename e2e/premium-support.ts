@@ -15,6 +15,7 @@ export async function subscribe(page) {
   await expect(text(page, "Premium is active")).toBeVisible();
   await button(page, "Continue").click();
   await openTab(page, "Home");
+  await expect(page).toHaveURL("/");
 }
 
 export async function openSettings(page) {

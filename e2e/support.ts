@@ -63,10 +63,12 @@ export async function onboard(page, { today, year, state = "Texas", county, city
   await expect(text(page, "Log your first earning")).toBeVisible();
 }
 
-/** Saves the open form and waits for it to close. */
+/** Saves the open form and waits for it to close. The address changes a moment later, which matters to a reload. */
 export async function save(page) {
+  const formUrl = page.url();
   await button(page, "Save").click();
   await expect(button(page, "Save")).toBeHidden();
+  await expect(page).not.toHaveURL(formUrl);
 }
 
 /** From Home or Entries. */
