@@ -48,6 +48,12 @@ export function DeadlineScreen(): ReactNode {
         <Notice icon="calendar-outline" text={`This date moved because ${deadline.shiftReason}`} />
       )}
       <YearNotices estimate={estimate} />
+      {bill.parts.length > 0 && (
+        <Section label="Check these before you pay">
+          <HouseholdRows records={records} />
+        </Section>
+      )}
+      <HowToPay bill={bill} today={records.today} />
       {bill.total !== null && (
         <Section label={coverageOf(deadline)}>
           <RuledCard>
@@ -60,12 +66,6 @@ export function DeadlineScreen(): ReactNode {
           </RuledCard>
         </Section>
       )}
-      {bill.total !== null && (
-        <Section label="Check these before you pay">
-          <HouseholdRows records={records} />
-        </Section>
-      )}
-      <HowToPay bill={bill} today={records.today} />
       <RecordedPayments records={records} />
     </Screen>
   );

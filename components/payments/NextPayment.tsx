@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { RuledCard } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
-import { useEstimate, useSnapshot, useToday } from "@/lib/hooks/useCurrent";
-import { useLiveBills } from "@/lib/hooks/usePayments";
+import { useEstimate, useSnapshot } from "@/lib/hooks/useCurrent";
+import { useHomeBills } from "@/lib/hooks/usePayments";
 import { daysBetween, formatMonthDay } from "@/lib/services/calendar";
 import { billRemarks } from "@/lib/services/payments/advice";
 import type { Bill } from "@/lib/services/payments/bill";
@@ -65,12 +65,6 @@ function Banner({ bill }: { bill: Bill }): ReactNode {
   );
 }
 
-/** Home's banner: any year that is behind, and the nearest unpaid date of any live year. */
 export function NextPayment(): ReactNode {
-  const today = useToday();
-  const bills = useLiveBills();
-  const next = bills.find(({ deadline }) => deadline.dueOn >= today)?.deadline.dueOn ?? today;
-  return bills
-    .filter(({ deadline, earlier }) => deadline.dueOn <= next || earlier > 0)
-    .map((bill) => <Banner key={bill.deadline.taxYear} bill={bill} />);
+  return useHomeBills().map((bill) => <Banner key={`${bill.deadline.taxYear} ${bill.deadline.dueOn}`} bill={bill} />);
 }

@@ -3,18 +3,17 @@ import { useMemo } from "react";
 import { formatDay } from "@/lib/services/calendar";
 import { formatMoney } from "@/lib/services/money";
 import type { Bill } from "@/lib/services/payments/bill";
-import { liveBills } from "@/lib/services/payments/live-years";
+import { homeBills } from "@/lib/services/payments/live-years";
 import { type Payment, upsert } from "@/lib/services/records/setup";
 import { confirm } from "@/lib/store/feedback";
 
 import { useSnapshot, useToday } from "./useCurrent";
 import { useReportedCommit } from "./useReportedCommit";
 
-/** What is to be paid next in each live year, earliest first. */
-export function useLiveBills(): Bill[] {
+export function useHomeBills(): Bill[] {
   const books = useSnapshot();
   const today = useToday();
-  return useMemo(() => liveBills(books, today), [books, today]);
+  return useMemo(() => homeBills(books, today), [books, today]);
 }
 
 export function useSavePayment(): (payment: Payment) => Promise<void> {

@@ -41,7 +41,12 @@ export interface Remark {
 
 /** Why a bill is what it is, where that would surprise. The estimate is that of the bill's year. */
 export function billRemarks(bill: Bill, { lines, outlook }: Estimate): Remark[] {
-  const { total, earlier, isOptional, mayBePaid, following } = bill;
+  const { total, earlier, isOptional, mayBePaid, following, deadline } = bill;
+  if (total === 0 && deadline.status === "nothingDue") {
+    return [
+      { brief: "Are your entries up to date?", full: "This goes by your entries, so check that none are missing." },
+    ];
+  }
   if (!total) return [];
   const next = following && `Next: ${formatMoney(following.remaining ?? 0)} by ${formatMonthDay(following.dueOn)}.`;
   const reason = outlook.isScaled ? ", since it assumes a full year at your pace" : "";

@@ -2,13 +2,15 @@
 import { WITH_RETURN } from "@/data/payment-rules";
 import { FIRST_TAX_YEAR } from "@/data/tables";
 
-import { type Day, monthNumberOf, yearOf } from "../calendar";
+import { type Day, daysBetween, monthNumberOf, yearOf } from "../calendar";
 import { cachedEstimate } from "../estimate/cached";
 import type { Books } from "../records/books";
 import { type YearRecords, yearRecords } from "../records/years";
-import { type Bill, currentBill } from "./bill";
+import { type Bill, billFor, currentBill } from "./bill";
+import { deadlinesOf, isCovered } from "./deadlines";
 import { dueDate } from "./due-dates";
 import { type Installment, installmentsOf } from "./installments";
+import { NOTICE_DAYS } from "./status";
 
 /** Any year's installments. One with no entries, or from before the first table, has dates alone. */
 export function installmentsIn(books: Books, taxYear: number, today: Day): Installment[] {
@@ -41,6 +43,26 @@ export function liveBills(books: Books, today: Day): Bill[] {
   const bills = liveYears(books, today).flatMap((year) => billIn(books, year, today) ?? []);
   const next = bills.length === 0 ? billIn(books, yearOf(today) + 1, today) : null;
   return next ? [next] : bills.sort((a, b) => a.deadline.dueOn.localeCompare(b.deadline.dueOn));
+}
+
+/** Close dates that ask for nothing and have nothing paid. The likeliest cause is entries that are out of date. */
+function quietDates(books: Books, taxYear: number, today: Day): Bill[] {
+  const installments = installmentsIn(books, taxYear, today);
+  return deadlinesOf(installments)
+    .filter(({ dueOn }) => dueOn >= today && daysBetween(today, dueOn) <= NOTICE_DAYS)
+    .filter((deadline) => deadline.periodEnded && !isCovered(deadline))
+    .map((deadline) => billFor(installments, deadline, today))
+    .filter(({ total }) => total === 0);
+}
+
+/** For Home: any quiet date that is close, any year that is behind, and the nearest unpaid date of any live year. */
+export function homeBills(books: Books, today: Day): Bill[] {
+  const bills = liveBills(books, today);
+  const next = bills.find(({ deadline }) => deadline.dueOn >= today)?.deadline.dueOn ?? today;
+  return [
+    ...liveYears(books, today).flatMap((year) => quietDates(books, year, today)),
+    ...bills.filter(({ deadline, earlier }) => deadline.dueOn <= next || earlier > 0),
+  ];
 }
 
 /** The year that Payments opens on: last year through January, and after that only while it is unpaid. */

@@ -1,7 +1,7 @@
 import { withProfile } from "@/lib/services/records/years";
 import { makeBooks, monthly } from "@/test-support/payments";
 
-import { liveBills, yearInFocus } from "../live-years";
+import { homeBills, liveBills, yearInFocus } from "../live-years";
 
 const billsOf = (books, today) => liveBills(books, today).map(({ deadline, total }) => [deadline.dueOn, total]);
 const paidUp = makeBooks({ earnings: monthly(3000), payments: [["2026-04-01", 9000, 1]] });
@@ -37,4 +37,15 @@ test("what is behind is asked for now, and joins the next payment only in the tw
 test("a paid year gives way to the next", () => {
   expect(billsOf(paidUp, "2026-12-20")).toEqual([["2027-04-15", null]]);
   expect(yearInFocus(paidUp, "2027-02-01")).toBe(2027);
+});
+
+test("someone who stopped logging still sees a date in its last 7 days, unless they paid toward it", () => {
+  const datesOn = (today, paid) =>
+    homeBills(makeBooks({ earnings: monthly(5000, 1, 5), payments: [["2026-04-01", paid, 1]] }), today).map(
+      ({ deadline }) => deadline.dueOn,
+    );
+  expect(datesOn("2026-09-07", 6548.95)).toEqual(["2027-01-15"]);
+  expect(datesOn("2026-09-08", 6548.95)).toEqual(["2026-09-15", "2027-01-15"]);
+  expect(datesOn("2026-09-15", 6548.95)).toEqual(["2026-09-15", "2027-01-15"]);
+  expect(datesOn("2026-09-15", 6600)).toEqual(["2027-01-15"]);
 });
