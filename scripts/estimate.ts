@@ -1,5 +1,6 @@
 // Prints the estimate for each backup file, with the app's own reader and engine.
 import { readFileSync, statSync } from "node:fs";
+import { resolve } from "node:path";
 import { parseArgs } from "node:util";
 import { z } from "zod";
 
@@ -49,10 +50,12 @@ function report(file: string, { today, year, json }: Arguments): string {
   return json ? JSON.stringify(estimateJson(estimate, books)) : estimateText(estimate);
 }
 
+// npm runs a script from the project's root, wherever it was called.
+const callerFolder = process.env.INIT_CWD ?? ".";
 const options = readArguments();
 for (const file of options.files) {
   try {
-    console.log(report(file, options));
+    console.log(report(resolve(callerFolder, file), options));
   } catch (error) {
     console.error(`${file}: ${(error as Error).message}`);
     process.exitCode = 1;
