@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from "react";
+import { memo, type ReactNode, useDeferredValue } from "react";
 
 import { openCalculation } from "@/components/estimate/open-calculation";
 import { RuledCard } from "@/components/ui/Card";
@@ -20,10 +20,10 @@ function FigureRow({ calculation, hint }: { calculation: Calculation; hint?: str
   );
 }
 
-export function Pace({ estimate }: { estimate: Estimate }): ReactNode {
+const PaceRows = memo(function PaceRows({ estimate }: { estimate: Estimate }): ReactNode {
   const { lines, savingsRate, outlook, household } = estimate;
   const { yearEnded } = household.filer;
-  const { hourlyRate } = useMemo(() => comparePlatforms(estimate), [estimate]);
+  const { hourlyRate } = comparePlatforms(estimate);
   return (
     <Section label={yearEnded ? "The whole year" : "At this pace"}>
       <RuledCard>
@@ -51,4 +51,10 @@ export function Pace({ estimate }: { estimate: Estimate }): ReactNode {
       </RuledCard>
     </Section>
   );
+});
+
+/** It is low on the screen, so it is drawn just after the set-aside and never holds that up. */
+export function Pace({ estimate }: { estimate: Estimate }): ReactNode {
+  const shown = useDeferredValue<Estimate | null>(estimate, null);
+  return shown && <PaceRows estimate={shown} />;
 }
