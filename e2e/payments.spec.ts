@@ -12,6 +12,7 @@ import {
   logEarning,
   onboard,
   openTab,
+  pick,
   radio,
   save,
   test,
@@ -77,6 +78,17 @@ test("last year's job is added beside January's amount, which opens its math", a
   await back(page);
   await expect(button(page, "Tax year: 2027")).toBeVisible();
   await expect(text(page, "Also have a W-2 job?")).toBeVisible();
+});
+
+test("last year's amount asks for a missing county, and then includes its tax", async ({ page }) => {
+  await onboard(page, { state: "Indiana", year: 2027 });
+  await button(page, /^Due January 15/).click();
+  await addTotal(page, 2026, { Earnings: 40_000 });
+  await expect(button(page, /^\$1,067\.14 to Indiana/)).toBeVisible();
+  await button(page, "Choose your county").click();
+  await pick(page, "County", "Adams");
+  await save(page);
+  await expect(button(page, /^\$1,645\.93 to Indiana/)).toBeVisible();
 });
 
 test("someone two payments behind sees what gets them level, and catches up", async ({ page }) => {

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { LocalTaxNotice } from "@/components/profile/LocalTaxNotice";
 import { ReminderPrompt } from "@/components/reminders/ReminderPrompt";
 import { Notice } from "@/components/ui/Notice";
 import type { Estimate } from "@/lib/services/estimate/estimate";
@@ -13,6 +14,7 @@ export function YearNotices({ estimate: { records, installments } }: { estimate:
   return (
     <>
       <EarlierIncomeQuestion records={records} />
+      {records.months.length > 0 && <LocalTaxNotice profile={records.profile} />}
       {notes.length > 0 && <Notice text={notes.join("\n\n")} />}
       <ReminderPrompt />
     </>

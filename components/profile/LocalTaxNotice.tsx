@@ -9,13 +9,12 @@ import { missingLocalTax } from "@/lib/services/local/not-included";
 import { localityRule } from "@/lib/services/local/places";
 import type { Profile } from "@/lib/services/records/setup";
 
-const openProfile = (): void => router.navigate("/profile");
-
 /** Stays until the user gives a place or a rate, or says that there is no such tax. */
 export function LocalTaxNotice({ profile }: { profile: Profile }): ReactNode {
   const changeProfile = useChangeProfile(profile.taxYear);
   const [what] = missingLocalTax(profile) ?? [];
   if (what === undefined) return null;
+  const openProfile = (): void => router.navigate({ pathname: "/profile", params: { year: profile.taxYear } });
   const rule = localityRule(profile.state);
   return rule === "none" ? (
     <Notice icon="location-outline" title="Does your area have a local tax?" text={what}>
