@@ -63,11 +63,12 @@ function placeNotices({ state, locality }: Profile): string[] {
 
 /** Taxes that could raise the bill come first. */
 export function leftOut(profile: Profile, taxYear: number): string[] {
-  const { state, filingStatus } = profile;
+  const { state, locality, filingStatus } = profile;
+  const isKnownPlace = locality !== null && findLocality(state, locality) !== undefined;
   const name = stateName(state);
   const taxesIncome = hasIncomeTax(state, taxYear);
   return [
-    missingLocalTax(profile)?.join(" "),
+    missingLocalTax(isKnownPlace ? profile : { ...profile, locality: null })?.join(" "),
     OTHER_TAXES[state],
     ...placeNotices(profile),
     filingStatus === "MFS" &&

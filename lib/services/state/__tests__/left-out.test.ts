@@ -26,3 +26,8 @@ test.each([
 ])("%j is not told %s", (profile, notice) => {
   expect(notices(profile)).not.toMatch(notice);
 });
+
+test("a stored place that the tables no longer list counts as missing", () => {
+  const profile = { state: "PA", locality: "999999", localRatePercent: null, filingStatus: "S" };
+  expect(leftOut(profile, 2026)[0]).toContain("Yours is not included yet");
+});
