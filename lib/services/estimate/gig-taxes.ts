@@ -34,20 +34,17 @@ export function gigTaxes({ filer, withoutGig, stateAndLocal }: Household, { gros
   const federal = federalGigTax(filer, withGig, withoutGig);
   const { state, local, localParts } = stateAndLocal.gigTax(withGig);
 
+  const lines = { seTax, additionalMedicare, federal, state, local };
   const localFor = (government: Government): Figure[] =>
     localParts.filter(({ collector }) => collector === government).map(({ amount }) => amount);
   return {
-    seTax,
-    additionalMedicare,
-    federal,
-    state,
-    local,
-    total: sum([seTax, additionalMedicare, federal, state, local].map(({ result }) => result.value)),
+    total: sum(TAX_LINES.map((line) => lines[line].result.value)),
     byGovernment: {
       federal: [cite(seTax), cite(additionalMedicare), cite(federal)],
       state: [cite(state), ...localFor("state")],
       local: localFor("local"),
     },
     federalReturn: withGig,
+    ...lines,
   };
 }

@@ -51,6 +51,9 @@ export function billFor(installments: readonly Installment[], deadline: Deadline
   };
 }
 
+/** Its months are over, and they left nothing to pay. */
+export const asksForNothing = ({ deadline, total }: Bill): boolean => deadline.periodEnded && total === 0;
+
 export function explainPart({ payee, unpaid }: BillPart): Calculation {
   const { taxYear, amounts } = unpaid[0]!;
   const { remaining } = amounts!;

@@ -6,7 +6,7 @@ import { type Day, daysBetween, monthNumberOf, yearOf } from "../calendar";
 import { cachedEstimate } from "../estimate/cached";
 import type { Books } from "../records/books";
 import { type YearRecords, yearRecords } from "../records/years";
-import { type Bill, billFor, currentBill } from "./bill";
+import { asksForNothing, type Bill, billFor, currentBill } from "./bill";
 import { deadlinesOf, isCovered } from "./deadlines";
 import { dueDate } from "./due-dates";
 import { type Installment, installmentsOf } from "./installments";
@@ -50,9 +50,9 @@ function quietDates(books: Books, taxYear: number, today: Day): Bill[] {
   const installments = installmentsIn(books, taxYear, today);
   return deadlinesOf(installments)
     .filter(({ dueOn }) => dueOn >= today && daysBetween(today, dueOn) <= NOTICE_DAYS)
-    .filter((deadline) => deadline.periodEnded && !isCovered(deadline))
+    .filter((deadline) => !isCovered(deadline))
     .map((deadline) => billFor(installments, deadline, today))
-    .filter(({ total }) => total === 0);
+    .filter(asksForNothing);
 }
 
 /** For Home: any quiet date that is close, any year that is behind, and the nearest unpaid date of any live year. */

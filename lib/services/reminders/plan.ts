@@ -1,10 +1,10 @@
 import { addDays, type Day, yearOf } from "../calendar";
-import { type Bill, billFor } from "../payments/bill";
+import { asksForNothing, type Bill, billFor } from "../payments/bill";
 import { deadlinesOf, isCovered } from "../payments/deadlines";
 import { installmentsIn } from "../payments/live-years";
 import { NOTICE_DAYS } from "../payments/status";
 import type { Books } from "../records/books";
-import { asksForNothing, reminderText } from "./wording";
+import { reminderText } from "./wording";
 
 export interface Reminder {
   /** The same in every plan. A due date has at most one reminder a day. */
@@ -51,7 +51,7 @@ export function planReminders(books: Books, today: Day, snoozes: readonly Snooze
     const days = new Set([
       addDays(dueOn, -NOTICE_DAYS),
       dueOn,
-      ...(nudgeAfterMissed && !asksForNothing(bills) ? [addDays(dueOn, NUDGE_DAYS)] : []),
+      ...(nudgeAfterMissed && !bills.every(asksForNothing) ? [addDays(dueOn, NUDGE_DAYS)] : []),
       ...snoozes.filter((snooze) => snooze.dueOn === dueOn).map(({ on }) => on),
     ]);
     return [...days]

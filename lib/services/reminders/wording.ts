@@ -1,6 +1,6 @@
 import { type Day, formatDay, formatMonthDay } from "../calendar";
 import { formatMoney, sum } from "../money";
-import type { Bill } from "../payments/bill";
+import { asksForNothing, type Bill } from "../payments/bill";
 import { formatDueDate, timeLeft } from "../payments/deadlines";
 import type { Installment } from "../payments/installments";
 import { listPayees, type Payee } from "../payments/payees";
@@ -30,9 +30,6 @@ export function describePayment(bills: readonly Bill[]): string {
     .join(", and ");
 }
 
-export const asksForNothing = (bills: readonly Bill[]): boolean =>
-  bills.every(({ deadline, total }) => deadline.periodEnded && total === 0);
-
 function amountSentence(bills: readonly Bill[], asOf: Day | null): string {
   const amount = sum(bills.map(({ total }) => total ?? 0));
   return asOf && amount > 0 && bills.every(({ total }) => total !== null)
@@ -51,7 +48,7 @@ export function reminderText(
   const payment = describePayment(bills);
   const amount = amountSentence(bills, amountsAsOf);
 
-  if (asksForNothing(bills)) {
+  if (bills.every(asksForNothing)) {
     return {
       title: `Tax date ${formatMonthDay(dueOn)}: are your entries up to date?`,
       body: `${date} is the date to pay ${payment}. Your entries show nothing due, so check that none are missing.`,

@@ -78,9 +78,7 @@ export class Worksheet {
 
   private add(step: Step): void {
     const heading = this.nextHeading;
-    this.steps.push(
-      heading === undefined ? step : { text: step.text, equation: step.equation, gauge: step.gauge, heading },
-    );
+    this.steps.push(heading === undefined ? step : Object.assign({}, step, { heading }));
     this.nextHeading = undefined;
   }
 }
